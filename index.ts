@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/routes/App';
+
+registerRootComponent(App);
