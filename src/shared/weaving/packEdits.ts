@@ -1,0 +1,58 @@
+import { unusedPackColour } from './colours';
+import { LIMITS, Refusal } from './limits';
+import { patched } from './lists';
+import { cardNumbersOf, packById } from './turns';
+import type { Design } from './types';
+
+export function withoutEmptyPacks(design: Design): Design {
+  const used = new Set(design.cards.map((card) => card.packId));
+  if (used.size === design.packs.length) return design;
+  return { ...design, packs: design.packs.filter((pack) => used.has(pack.id)) };
+}
+
+export function assignCard(design: Design, card: number, packId: string): Design {
+  if (design.cards[card].packId === packId) return design;
+  const cards = patched(design.cards, design.cards[card].id, { packId });
+  return withoutEmptyPacks({ ...design, cards });
+}
+
+function packNamed(design: Design, name: string): string | undefined {
+  return design.packs.find((pack) => pack.name.toLowerCase() === name.toLowerCase())?.id;
+}
+
+/** The new pack takes one card and that card's turning, so the picture stays as it is. */
+export function addPack(design: Design, card: number, id: string): Design {
+  if (design.packs.length >= LIMITS.packs.max) {
+    throw new Refusal(`A band holds at most ${LIMITS.packs.max} packs.`);
+  }
+  const source = packById(design, design.cards[card].packId);
+  if (cardNumbersOf(design, source.id).length === 1) {
+    throw new Refusal(`Card ${card + 1} already has ${source.name} to itself.`);
+  }
+  let number = 1;
+  while (packNamed(design, `Pack ${number}`)) number++;
+  const displayHex = unusedPackColour(design.packs.map((pack) => pack.displayHex));
+  const pack = { id, name: `Pack ${number}`, displayHex, onSwivels: false, turns: source.turns };
+  return assignCard({ ...design, packs: [...design.packs, pack] }, card, id);
+}
+
+export function renamePack(design: Design, packId: string, name: string): Design {
+  if (packById(design, packId).name === name) return design;
+  if ((packNamed(design, name) ?? packId) !== packId) {
+    throw new Refusal('Another pack has this name.');
+  }
+  return { ...design, packs: patched(design.packs, packId, { name }) };
+}
+
+export function deletePack(design: Design, packId: string): Design {
+  const packs = design.packs.filter((pack) => pack.id !== packId);
+  if (packs.length < LIMITS.packs.min) throw new Refusal('The only pack cannot be deleted.');
+  const cards = design.cards.map((card) =>
+    card.packId === packId ? { ...card, packId: packs[0].id } : card,
+  );
+  return { ...design, cards, packs };
+}
+
+export function setOnSwivels(design: Design, packId: string, onSwivels: boolean): Design {
+  return { ...design, packs: patched(design.packs, packId, { onSwivels }) };
+}

@@ -1,0 +1,42 @@
+import { LIMITS, Refusal } from './limits';
+import { replaced } from './lists';
+import { opposite, picksPerRepeat } from './turns';
+import type { Design, Pack } from './types';
+
+function spliced(turns: string, index: number, drop: number, add = ''): string {
+  return turns.slice(0, index) + add + turns.slice(index + drop);
+}
+
+export function rewriteTurns(design: Design, rewrite: (pack: Pack) => string): Design {
+  return { ...design, packs: design.packs.map((pack) => ({ ...pack, turns: rewrite(pack) })) };
+}
+
+export function flipTurn(design: Design, pick: number, packIndex: number): Design {
+  const pack = design.packs[packIndex];
+  const turns = spliced(pack.turns, pick, 1, opposite(pack.turns[pick]));
+  return { ...design, packs: replaced(design.packs, packIndex, { ...pack, turns }) };
+}
+
+/** Puts a copy of a pick next to it. */
+export function insertPick(design: Design, pick: number): Design {
+  if (picksPerRepeat(design) >= LIMITS.picks.max) {
+    throw new Refusal(`A repeat holds at most ${LIMITS.picks.max} picks.`);
+  }
+  return rewriteTurns(design, ({ turns }) => spliced(turns, pick, 0, turns[pick]));
+}
+
+export function addPick(design: Design): Design {
+  return insertPick(design, picksPerRepeat(design) - 1);
+}
+
+export function deletePick(design: Design, pick: number): Design {
+  if (picksPerRepeat(design) <= LIMITS.picks.min) {
+    throw new Refusal('The only pick cannot be deleted.');
+  }
+  return rewriteTurns(design, ({ turns }) => spliced(turns, pick, 1));
+}
+
+export function movePick(design: Design, from: number, to: number): Design {
+  if (from === to) return design;
+  return rewriteTurns(design, ({ turns }) => spliced(spliced(turns, from, 1), to, 0, turns[from]));
+}

@@ -1,0 +1,46 @@
+import { cachedBy } from './lists';
+import { packById, runningTurns, type TurnCounter } from './turns';
+import type { Card, Colour, Design, Slant } from './types';
+
+export const HOLES = ['A', 'B', 'C', 'D'];
+
+export type Angle = '/' | '\\';
+
+/** A threaded warp and how each of its cards turns: all that is needed to draw a band. */
+export interface Cloth {
+  palette: Colour[];
+  cards: Card[];
+  counters: TurnCounter[];
+}
+
+export function rotation(count: number): number {
+  return ((count % 4) + 4) % 4;
+}
+
+/**
+ * A forward turn shows holes[r] and a back turn holes[r + 1]. Both are the hole at the higher of
+ * the counts on either side of the turn, which is why a reversal repeats its colour.
+ */
+export function visibleHole(countBefore: number, countAfter: number): number {
+  return rotation(countAfter > countBefore ? countAfter : countBefore);
+}
+
+export function stitchAngle(slant: Slant, forward: boolean): Angle {
+  return (slant === 'S') === forward ? '/' : '\\';
+}
+
+export function topHoles(count: number): { far: string; near: string } {
+  return { far: HOLES[rotation(count)], near: HOLES[rotation(count + 1)] };
+}
+
+export const clothOf = cachedBy((design: Design): Cloth => ({
+  palette: design.palette,
+  cards: design.cards,
+  counters: design.cards.map((card) => runningTurns(packById(design, card.packId)).countAt),
+}));
+
+export function repeatsUntilCardsAreBack(design: Design): 1 | 2 | 4 {
+  const rotations = design.packs.map((pack) => rotation(runningTurns(pack).net));
+  if (rotations.some((quarters) => quarters % 2 === 1)) return 4;
+  return rotations.includes(2) ? 2 : 1;
+}

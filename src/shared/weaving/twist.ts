@@ -1,0 +1,65 @@
+import { cachedBy } from './lists';
+import { runningTurns } from './turns';
+import type { Pack } from './types';
+
+export const QUARTERS_PER_TURN = 4;
+
+export type TwistState = 'reverse' | 'peaks' | 'builds' | 'balanced' | 'swivels';
+
+/** A pack's twist over one repeat, in quarter turns, with forward positive. */
+export interface PackTwist {
+  state: TwistState;
+  net: number;
+  peak: number;
+  peakPick: number;
+  /** Counted on through later repeats. Null if the pack never passes the limit. */
+  firstPickOver: number | null;
+}
+
+export function isOverLimit(quarters: number, limit: number): boolean {
+  return Math.abs(quarters) > limit * QUARTERS_PER_TURN;
+}
+
+/** Twist moves a quarter turn a pick, so it meets each count on the way to its furthest. */
+function firstPickReaching(pack: Pack, count: number): number {
+  const { picks, net, lowest, highest, countAt } = runningTurns(pack);
+  const shortBy = count > 0 ? count - highest : lowest - count;
+  const gain = Math.sign(count) * net;
+  if (shortBy > 0 && gain <= 0) return Infinity;
+  let pick = shortBy > 0 ? Math.ceil(shortBy / gain) * picks : 0;
+  while (countAt(pick) !== count) pick++;
+  return pick;
+}
+
+function firstPickOfSize(pack: Pack, size: number): number {
+  return Math.min(firstPickReaching(pack, size), firstPickReaching(pack, -size));
+}
+
+function stateOf(pack: Pack, net: number, over: boolean): TwistState {
+  if (pack.onSwivels) return 'swivels';
+  if (net === 0) return over ? 'peaks' : 'balanced';
+  return over ? 'reverse' : 'builds';
+}
+
+const twistByLimit = cachedBy<Pack, PackTwist[]>(() => []);
+
+export function packTwist(pack: Pack, limit: number): PackTwist {
+  return (twistByLimit(pack)[limit] ??= measureTwist(pack, limit));
+}
+
+function measureTwist(pack: Pack, limit: number): PackTwist {
+  const { net, lowest, highest } = runningTurns(pack);
+  const peak = Math.max(highest, -lowest);
+  const firstPickOver = firstPickOfSize(pack, limit * QUARTERS_PER_TURN + 1);
+  return {
+    state: stateOf(pack, net, isOverLimit(peak, limit)),
+    net,
+    peak,
+    peakPick: firstPickOfSize(pack, peak),
+    firstPickOver: firstPickOver === Infinity ? null : firstPickOver,
+  };
+}
+
+export function flaggedPacks(packs: Pack[], limit: number): Pack[] {
+  return packs.filter((pack) => packTwist(pack, limit).state === 'reverse');
+}

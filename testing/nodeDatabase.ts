@@ -1,0 +1,31 @@
+import { DatabaseSync } from 'node:sqlite';
+import { openSqliteRepository } from '../src/shared/storage/sqliteRepository';
+
+/** Node's SQLite behind the calls that the app makes to expo-sqlite, each as asynchronous. */
+export function nodeDatabase(file = ':memory:') {
+  const sqlite = new DatabaseSync(file, { enableForeignKeyConstraints: false });
+  const database = {
+    sqlite,
+    execAsync: async (sql) => sqlite.exec(sql),
+    runAsync: async (sql, parameters) => sqlite.prepare(sql).run(...parameters),
+    getAllAsync: async (sql, parameters) => sqlite.prepare(sql).all(...parameters),
+    async withTransactionAsync(task) {
+      try {
+        await database.execAsync('BEGIN');
+        await task();
+        await database.execAsync('COMMIT');
+      } catch (error) {
+        await database.execAsync('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+  return database;
+}
+
+export function openNodeRepository(database = nodeDatabase()) {
+  const values = new Map();
+  const get = (key) => values.get(key);
+  const set = (key, value) => values.set(key, value);
+  return openSqliteRepository(database, { getString: get, getNumber: get, set });
+}
