@@ -1,0 +1,69 @@
+import type { Database } from './database';
+
+/** Entry N takes the format from version N to N + 1. A released entry is never edited. */
+const MIGRATIONS = [
+  `CREATE TABLE bands (
+     id TEXT PRIMARY KEY,
+     name TEXT NOT NULL,
+     card_count INTEGER NOT NULL,
+     pick_count INTEGER NOT NULL,
+     palette TEXT NOT NULL,
+     warp TEXT NOT NULL,
+     created_at TEXT NOT NULL,
+     updated_at TEXT NOT NULL
+   ) STRICT;
+   CREATE TABLE cards (
+     band_id TEXT NOT NULL REFERENCES bands ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     id TEXT NOT NULL,
+     holes TEXT NOT NULL,
+     slant TEXT NOT NULL,
+     pack_id TEXT NOT NULL,
+     PRIMARY KEY (band_id, position)
+   ) STRICT, WITHOUT ROWID;
+   CREATE TABLE packs (
+     band_id TEXT NOT NULL REFERENCES bands ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     id TEXT NOT NULL,
+     name TEXT NOT NULL,
+     display_hex TEXT NOT NULL,
+     on_swivels INTEGER NOT NULL,
+     PRIMARY KEY (band_id, position)
+   ) STRICT, WITHOUT ROWID;
+   CREATE TABLE picks (
+     band_id TEXT NOT NULL REFERENCES bands ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     turns TEXT NOT NULL,
+     PRIMARY KEY (band_id, position)
+   ) STRICT, WITHOUT ROWID;
+   CREATE TABLE sessions (
+     band_id TEXT PRIMARY KEY REFERENCES bands ON DELETE CASCADE,
+     current_pick INTEGER NOT NULL,
+     total_picks INTEGER,
+     updated_at TEXT NOT NULL,
+     history TEXT NOT NULL
+   ) STRICT;`,
+];
+
+export const FORMAT_VERSION = MIGRATIONS.length;
+
+export class NewerFormat extends Error {}
+
+export async function prepareDatabase(database: Database): Promise<void> {
+  const [{ user_version: found }] = await database.getAllAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+    [],
+  );
+  // Checked first, because even the journal mode would be a write to a file we do not understand.
+  if (found > FORMAT_VERSION) {
+    throw new NewerFormat(`Storage format ${found} is newer than ${FORMAT_VERSION}`);
+  }
+  await database.execAsync(
+    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
+  );
+  for (let version = found; version < FORMAT_VERSION; version++) {
+    await database.withTransactionAsync(() =>
+      database.execAsync(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
+    );
+  }
+}

@@ -1,0 +1,23 @@
+import type { Band, Settings, WeaveSession } from '../weaving/types';
+
+/** Enough to order the lists. A row reads its whole band when it comes into view. */
+export interface BandSummary {
+  id: string;
+  name: string;
+  updatedAt: string;
+  /** When its weave last moved, or null if it has none. */
+  wovenAt: string | null;
+}
+
+export interface Repository {
+  listBands(): Promise<BandSummary[]>;
+  getBand(id: string): Promise<Band | null>;
+  saveBand(band: Band): Promise<void>;
+  /** Takes the band's weave with it. */
+  deleteBand(id: string): Promise<void>;
+  getSession(bandId: string): Promise<WeaveSession | null>;
+  saveSession(session: WeaveSession): Promise<void>;
+  deleteSession(bandId: string): Promise<void>;
+  getSettings(): Settings;
+  saveSettings(settings: Settings): void;
+}

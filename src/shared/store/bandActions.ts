@@ -1,0 +1,65 @@
+import { copyName } from '../input/names';
+import { newDesign } from '../weaving/newDesign';
+import type { Band, Design, WarpInput } from '../weaving/types';
+import { newWarp } from '../weaving/warp';
+import { newId } from './ids';
+import { bandChanged, bandDeleted, bandRead } from './librarySlice';
+import type { Thunk } from './store';
+
+function putBand(changed: Omit<Band, 'updatedAt'>): Thunk {
+  return (dispatch, _, { repository, saver }) => {
+    const band = { ...changed, updatedAt: new Date().toISOString() };
+    dispatch(bandChanged(band));
+    saver.save(`band ${band.id}`, () => repository.saveBand(band));
+  };
+}
+
+function addBand(name: string, design: Design, warp: WarpInput): Thunk<string> {
+  return (dispatch) => {
+    const id = newId();
+    dispatch(putBand({ id, name, design, warp, createdAt: new Date().toISOString() }));
+    return id;
+  };
+}
+
+/** Reads a band and its weave, once. A band that cannot be read is marked and left as it is. */
+export function loadBand(id: string): Thunk<Promise<void>> {
+  return async (dispatch, getState, { repository }) => {
+    const { bands, summaries } = getState().library;
+    if (bands[id] || !summaries[id]) return;
+    const weaving = summaries[id].wovenAt !== null;
+    const [band, session] = await Promise.all([
+      repository.getBand(id).catch(() => null),
+      weaving ? repository.getSession(id).catch(() => null) : null,
+    ]);
+    if (!band) dispatch(bandRead({ id, unreadable: 'band' }));
+    else if (session) dispatch(bandRead({ id, band, session }));
+    else dispatch(bandRead({ id, band, unreadable: weaving ? 'weave' : undefined }));
+  };
+}
+
+export function createBand(name: string, cardCount: number, hexes: string[]): Thunk<string> {
+  return (dispatch, getState) => {
+    const warp = newWarp(getState().settings.defaultTakeUp);
+    return dispatch(addBand(name, newDesign(cardCount, hexes, newId), warp));
+  };
+}
+
+export function duplicateBand({ name, design, warp }: Band): Thunk<string> {
+  return addBand(copyName(name), design, warp);
+}
+
+export function changeBand(
+  id: string,
+  change: Partial<Pick<Band, 'name' | 'design' | 'warp'>>,
+): Thunk {
+  return (dispatch, getState) => dispatch(putBand({ ...getState().library.bands[id]!, ...change }));
+}
+
+export function deleteBand(id: string): Thunk {
+  return (dispatch, _, { repository, saver }) => {
+    dispatch(bandDeleted(id));
+    saver.drop(`session ${id}`);
+    saver.save(`band ${id}`, () => repository.deleteBand(id));
+  };
+}

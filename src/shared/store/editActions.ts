@@ -1,0 +1,58 @@
+import { attempt, Refusal } from '../weaving/limits';
+import type { Design } from '../weaving/types';
+import { changeBand } from './bandActions';
+import { toastShown } from './noticesSlice';
+import type { State, Thunk } from './store';
+import { historyChanged, historyOf } from './undoSlice';
+
+export type Edit = (design: Design) => Design;
+
+const designIn = (state: State, bandId: string): Design => state.library.bands[bandId]!.design;
+
+/** One undo step. Gives the new design, or null if the edit was refused, which it explains. */
+export function editDesign(bandId: string, edit: Edit): Thunk<Design | null> {
+  return (dispatch, getState) => {
+    const before = designIn(getState(), bandId);
+    const design = attempt(() => edit(before));
+    if (design instanceof Refusal) {
+      dispatch(toastShown({ text: design.message }));
+      return null;
+    }
+    if (design === before) return design;
+    const { past } = historyOf(getState().undo, bandId);
+    dispatch(historyChanged({ bandId, past: [...past, before], future: [] }));
+    dispatch(changeBand(bandId, { design }));
+    return design;
+  };
+}
+
+/** For an edit that may take a pack's last card, and with it the pack. */
+export function editCards(bandId: string, edit: Edit): Thunk<Design | null> {
+  return (dispatch, getState) => {
+    const { packs } = designIn(getState(), bandId);
+    const design = dispatch(editDesign(bandId, edit));
+    const gone = design && packs.find(({ id }) => !design.packs.some((pack) => pack.id === id));
+    if (gone) dispatch(toastShown({ text: `${gone.name} had no cards left, so it was removed.` }));
+    return design;
+  };
+}
+
+export function undo(bandId: string): Thunk {
+  return (dispatch, getState) => {
+    const { past, future } = historyOf(getState().undo, bandId);
+    if (past.length === 0) return;
+    const undone = designIn(getState(), bandId);
+    dispatch(historyChanged({ bandId, past: past.slice(0, -1), future: [undone, ...future] }));
+    dispatch(changeBand(bandId, { design: past[past.length - 1] }));
+  };
+}
+
+export function redo(bandId: string): Thunk {
+  return (dispatch, getState) => {
+    const { past, future } = historyOf(getState().undo, bandId);
+    if (future.length === 0) return;
+    const current = designIn(getState(), bandId);
+    dispatch(historyChanged({ bandId, past: [...past, current], future: future.slice(1) }));
+    dispatch(changeBand(bandId, { design: future[0] }));
+  };
+}
