@@ -3,6 +3,7 @@ import type { TurnCounter } from '../weaving/turns';
 
 /** One card by one pick, in scene units. Even numbers keep every coordinate whole. */
 export const CELL = { width: 10, height: 12 };
+export const CREASE_WIDTH = 0.6;
 
 /**
  * Pieces of thread, five numbers each: the x of the left side, then the y of the top left, top

@@ -23,10 +23,10 @@ function addBand(name: string, design: Design, warp: WarpInput): Thunk<string> {
 }
 
 /** Reads a band and its weave, once. A band that cannot be read is marked and left as it is. */
-export function loadBand(id: string): Thunk<Promise<void>> {
+export function loadBand(id: string): Thunk<Promise<Band | undefined>> {
   return async (dispatch, getState, { repository }) => {
     const { bands, summaries } = getState().library;
-    if (bands[id] || !summaries[id]) return;
+    if (bands[id] || !summaries[id]) return bands[id];
     const weaving = summaries[id].wovenAt !== null;
     const [band, session] = await Promise.all([
       repository.getBand(id).catch(() => null),
@@ -35,6 +35,7 @@ export function loadBand(id: string): Thunk<Promise<void>> {
     if (!band) dispatch(bandRead({ id, unreadable: 'band' }));
     else if (session) dispatch(bandRead({ id, band, session }));
     else dispatch(bandRead({ id, band, unreadable: weaving ? 'weave' : undefined }));
+    return getState().library.bands[id];
   };
 }
 

@@ -14,20 +14,13 @@ function putSession(changed: WeaveSession): Thunk {
   };
 }
 
-export function startWeave(bandId: string): Thunk {
-  return (dispatch, getState) => {
-    const band = getState().library.bands[bandId]!;
-    dispatch(putSession(startSession(band, new Date().toISOString())));
-  };
-}
-
 /** Must come before the weave screen shows, as that draws the session and the band together. */
 export function openWeave(bandId: string): Thunk<PatternChange | null> {
   return (dispatch, getState) => {
     const { bands, sessions } = getState().library;
     const stored = sessions[bandId];
     if (!stored) {
-      dispatch(startWeave(bandId));
+      dispatch(putSession(startSession(bands[bandId]!, new Date().toISOString())));
       return null;
     }
     const { session, change } = resumeSession(stored, bands[bandId]!);

@@ -7,6 +7,7 @@ export const colours = {
   ink: '#33291F',
   quiet: '#665A4B',
   danger: '#B3261E',
+  deepDanger: '#8C1711',
   dangerWash: '#FBE6E2',
   caution: '#7A4D00',
   cautionWash: '#FCEFCB',

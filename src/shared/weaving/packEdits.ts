@@ -27,7 +27,9 @@ export function addPack(design: Design, card: number, id: string): Design {
   }
   const source = packById(design, design.cards[card].packId);
   if (cardNumbersOf(design, source.id).length === 1) {
-    throw new Refusal(`Card ${card + 1} already has ${source.name} to itself.`);
+    throw new Refusal(
+      `Card ${card + 1} already has ${source.name} to itself. Start from another card’s pack chip.`,
+    );
   }
   let number = 1;
   while (packNamed(design, `Pack ${number}`)) number++;

@@ -6,10 +6,12 @@ export function threadsOfColour(design: Design, colourId: string): number {
   return design.cards.flatMap((card) => card.holes).filter((id) => id === colourId).length;
 }
 
-export function checkRoomForColour(design: Design): void {
+/** Changes nothing; refuses if the palette is full. */
+export function withRoomForColour(design: Design): Design {
   if (design.palette.length >= LIMITS.colours.max) {
     throw new Refusal(`A palette holds at most ${LIMITS.colours.max} colours.`);
   }
+  return design;
 }
 
 /** Adds the colour, or changes the one with its id. */
@@ -17,8 +19,7 @@ export function putColour(design: Design, colour: Colour): Design {
   if (design.palette.some(({ id }) => id === colour.id)) {
     return { ...design, palette: patched(design.palette, colour.id, colour) };
   }
-  checkRoomForColour(design);
-  return { ...design, palette: [...design.palette, colour] };
+  return { ...withRoomForColour(design), palette: [...design.palette, colour] };
 }
 
 export function removeColour(design: Design, colourId: string): Design {

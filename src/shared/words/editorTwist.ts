@@ -65,8 +65,8 @@ export function tooLong({ needs }: BalancePlan, otherChoiceFits = false): string
   return `Needs ${needs} picks; a repeat holds ${LIMITS.picks.max}. ${instead}`;
 }
 
-export function balancedHeadline(added: number, packName: string | null): string {
-  return `Added ${counted(added, 'pick')}. ${packName ?? 'Every pack'} is back at 0.`;
+export function balancedHeadline(added: number, who: string): string {
+  return `Added ${counted(added, 'pick')}. ${who} is back at 0.`;
 }
 
 export function sideEffects(others: TwistChange[]): string {

@@ -1,6 +1,6 @@
 import { cardsTurning, type PackStep, type TopHoles } from '../weaving/loom';
 import type { TwistAlert } from '../weaving/loomTwist';
-import type { Mark, Turn } from '../weaving/types';
+import type { Design, Mark, Turn } from '../weaving/types';
 import { cardsPhrase, counted, runsOf, TURN_WORDS } from './counts';
 
 export function alertCaption(alert: TwistAlert): string {
@@ -58,8 +58,9 @@ export function arrowName({ pack, turn, changed, cards, tops }: PackStep): strin
   ].join(', ');
 }
 
-export function markPhrase({ kind, pick }: Mark, packName: string): string {
-  return `${packName} ${kind === 'reversal' ? 'reversed from' : 'untwisted at'} pick ${pick}`;
+export function markPhrase({ kind, pick, packId, packName }: Mark, { packs }: Design): string {
+  const name = packs.find(({ id }) => id === packId)?.name ?? `${packName} (deleted)`;
+  return `${name} ${kind === 'reversal' ? 'reversed from' : 'untwisted at'} pick ${pick}`;
 }
 
 export function pickOfTotal(pick: number, total: number | null): string {

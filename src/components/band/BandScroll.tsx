@@ -1,0 +1,88 @@
+import { useMemo, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { space } from '@/shared/theme/tokens';
+import { clamp } from '@/shared/weaving/lists';
+import type { Cloth } from '@/shared/weaving/stitches';
+import { counted } from '@/shared/words/counts';
+import { layout } from '../ui/layout';
+import { useScrollWindow } from '../ui/useScrollWindow';
+import { cellFilling, rowHeightOf, Strip, STRIP_PICKS } from './Strip';
+import { Tick, TICK_WIDTH } from './Tick';
+
+const CELL_SIZES = { min: 5, max: 28 };
+
+interface Props {
+  cloth: Cloth;
+  picks: number;
+  width: number;
+  height: number;
+  /** Picks to point at from the side. A band too long to fit opens at the first of them. */
+  ticks: number[];
+}
+
+/** A whole band, picks going up: fitted to the box if that leaves it legible, else scrolling. */
+export function BandScroll({ cloth, picks, width, height, ticks }: Props): ReactElement {
+  const cards = cloth.cards.length;
+  const fitted = clamp(cellFilling(height - 2 * space.s, picks), CELL_SIZES.min, CELL_SIZES.max);
+  const cell = Math.min(fitted, (width - TICK_WIDTH - space.s) / cards);
+  const row = rowHeightOf(cell);
+  const scroller = useRef<ScrollViewInstance>(null);
+  const opensAt = picks - ticks[0];
+  const half = Math.floor(height / row / 2);
+  const focus = useMemo(
+    () => ({ index: Math.max(0, opensAt - half + 1), through: opensAt + half }),
+    [opensAt, half],
+  );
+  const rows = useScrollWindow(scroller, {
+    count: picks + Math.ceil((2 * space.s) / row),
+    size: row,
+    viewport: height,
+    overscan: STRIP_PICKS / 2,
+    focus,
+  });
+  const stripOf = (fromTop: number): number => Math.floor((picks - 1 - fromTop) / STRIP_PICKS);
+  const strips = [...new Set(rows.mounted.map(stripOf))].filter((strip) => strip >= 0);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      nestedScrollEnabled
+      style={{ height }}
+      contentContainerStyle={styles.content}
+      {...rows.scrollProps}
+    >
+      <View style={{ marginLeft: cards * cell + 2 * TICK_WIDTH > width ? TICK_WIDTH : 0 }}>
+        <View
+          role="img"
+          accessible
+          aria-label={`Band, ${cards} cards, ${counted(picks, 'pick')}`}
+          style={{ width: cards * cell, height: picks * row }}
+        >
+          {strips.map((strip) => {
+            const last = Math.min(picks, (strip + 1) * STRIP_PICKS);
+            return (
+              <View key={strip} style={[styles.strip, { top: (picks - last) * row }]}>
+                <Strip
+                  cloth={cloth}
+                  first={strip * STRIP_PICKS + 1}
+                  last={last}
+                  continues={last < picks}
+                  cell={cell}
+                />
+              </View>
+            );
+          })}
+        </View>
+        {ticks.map((pick) => (
+          <Tick key={pick} pick={pick} y={(picks - pick + 0.5) * row} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...layout.centre, flexGrow: 1, paddingVertical: space.s },
+  strip: { position: 'absolute' },
+});

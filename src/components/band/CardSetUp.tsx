@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { CARD_SET_UP, CARD_SET_UP_NOTES } from '@/shared/drawing/cardSetUp';
+import { colours, fonts } from '@/shared/theme/tokens';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+export function CardSetUpDiagram({ height }: { height: number }): ReactElement {
+  const { shapes, labels } = CARD_SET_UP;
+  return (
+    <View role="img" accessible aria-label="Card set-up diagram">
+      <Svg
+        aria-hidden
+        width="100%"
+        height={height}
+        viewBox={`0 0 ${CARD_SET_UP.width} ${CARD_SET_UP.height}`}
+      >
+        {shapes.map(({ path, fill = 'none', ...stroke }) => (
+          <Path key={path} d={path} fill={fill} strokeLinecap="round" {...stroke} />
+        ))}
+        {labels.map(({ text, x, y, size }, index) => (
+          <SvgText
+            key={index}
+            x={x}
+            y={y}
+            fontSize={size}
+            fontFamily={fonts.regular}
+            fill={colours.ink}
+            textAnchor="middle"
+          >
+            {text}
+          </SvgText>
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+export function CardSetUpSheet(): ReactElement {
+  return (
+    <Sheet title="Card set-up">
+      <CardSetUpDiagram height={140} />
+      {CARD_SET_UP_NOTES.map((note) => (
+        <Text key={note}>{note}</Text>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { Fragment, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import { floatsPath, sheenPath } from '@/shared/drawing/paths';
+import { CREASE_WIDTH, type Scene } from '@/shared/drawing/scene';
+import { creaseOf, sheenOf } from '@/shared/drawing/shades';
+
+// Narrower stitches are too small for a sheen to show.
+const SHEEN_FROM = 7;
+
+/** The inside of an Svg whose viewBox is the scene. `cell` is a card's width on the screen. */
+export function SceneLayers({ scene, cell }: { scene: Scene; cell: number }): ReactElement {
+  return (
+    <>
+      {scene.layers.map(({ hex, floats }, index) => (
+        <Fragment key={index}>
+          <Path
+            d={floatsPath(floats)}
+            fill={hex}
+            stroke={creaseOf(hex)}
+            strokeWidth={CREASE_WIDTH}
+            strokeLinejoin="bevel"
+          />
+          {cell >= SHEEN_FROM && (
+            <Path
+              d={sheenPath(floats)}
+              stroke={sheenOf(hex)}
+              strokeWidth={2}
+              strokeLinecap="round"
+            />
+          )}
+        </Fragment>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+import Svg from 'react-native-svg';
+import { bandScene, CELL } from '@/shared/drawing/scene';
+import type { Cloth } from '@/shared/weaving/stitches';
+import { SceneLayers } from './SceneLayers';
+
+/** Long bands are cut into strips, because Android keeps a full-size bitmap for each Svg. */
+export const STRIP_PICKS = 16;
+
+/** In quarters of a point, so that whole strips meet on whole points, with no seam. */
+export function rowHeightOf(cell: number): number {
+  return Math.floor((cell * CELL.height * 4) / CELL.width) / 4;
+}
+
+/** The card width at which so many picks fill a height. */
+export function cellFilling(height: number, picks: number): number {
+  return (height * CELL.width) / (picks * CELL.height);
+}
+
+interface Props {
+  cloth: Cloth;
+  first: number;
+  last: number;
+  /** Whether the band goes on after the last pick, so that the next stitches reach in. */
+  continues: boolean;
+  cell: number;
+}
+
+export const Strip = memo(function Strip(props: Props): ReactElement {
+  const { cloth, first, last, continues, cell } = props;
+  const scene = bandScene(cloth, first, last, continues ? last + 1 : last);
+  return (
+    <Svg
+      aria-hidden
+      width={cloth.cards.length * cell}
+      height={(last - first + 1) * rowHeightOf(cell)}
+      viewBox={`0 0 ${scene.width} ${scene.height}`}
+      preserveAspectRatio="none"
+    >
+      <SceneLayers scene={scene} cell={cell} />
+    </Svg>
+  );
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { range } from '@/shared/weaving/lists';
+import type { Cloth } from '@/shared/weaving/stitches';
+import { rowHeightOf, Strip } from './Strip';
+import { Tick } from './Tick';
+
+// Short strips, since Next redraws only the newest one.
+const PICKS_A_STRIP = 8;
+
+interface Props {
+  cloth: Cloth;
+  newest: number;
+  rows: number;
+  cell: number;
+  name: string;
+  pointAt: number;
+}
+
+/**
+ * The last rows up to a pick, newest at the bottom. The band is turned half round: flipping only
+ * the row order would mirror every stitch and wreck the motif.
+ */
+export function TurnedBand({ cloth, newest, rows, cell, name, pointAt }: Props): ReactElement {
+  const row = rowHeightOf(cell);
+  const shown = Math.min(rows, newest);
+  const stripOf = (pick: number): number => Math.floor((pick - 1) / PICKS_A_STRIP);
+  const strips = range(stripOf(newest - shown + 1), stripOf(newest)).reverse();
+  return (
+    <View>
+      <View
+        role="img"
+        accessible
+        aria-label={name}
+        style={[styles.turned, { width: cloth.cards.length * cell, height: shown * row }]}
+      >
+        {strips.map((strip) => {
+          const last = Math.min(newest, (strip + 1) * PICKS_A_STRIP);
+          return (
+            <View key={strip}>
+              <Strip
+                cloth={cloth}
+                first={strip * PICKS_A_STRIP + 1}
+                last={last}
+                continues={last < newest}
+                cell={cell}
+              />
+            </View>
+          );
+        })}
+      </View>
+      <Tick y={(shown - newest + pointAt - 0.5) * row} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  turned: { overflow: 'hidden', transform: [{ rotate: '180deg' }] },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, space } from '@/shared/theme/tokens';
+import { IconButton } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+const WAYS = { card: ['left', 'right'], pick: ['up', 'down'] } as const;
+
+interface Props {
+  noun: 'card' | 'pick';
+  selected: number;
+  count: number;
+  onInsert?: () => void;
+  onDelete: () => void;
+  onMove: (from: number, to: number) => void;
+  /** The Add button. */
+  children: ReactNode;
+}
+
+/** Acts on the selected card or pick. */
+export function OrderBar(props: Props): ReactElement {
+  const { noun, selected, count, onInsert, onDelete, onMove, children } = props;
+  const item = `${noun} ${selected + 1}`;
+  return (
+    <View style={styles.bar}>
+      {children}
+      <Text preset="tag" colour={colours.quiet} style={styles.item}>
+        {item}
+      </Text>
+      {onInsert && <IconButton icon="copy" name={`Insert a copy of ${item}`} onPress={onInsert} />}
+      {WAYS[noun].map((way, later) => {
+        const to = selected + (later ? 1 : -1);
+        return (
+          <IconButton
+            key={way}
+            icon={way}
+            name={`Move ${item} ${way}`}
+            disabled={to < 0 || to >= count}
+            onPress={() => onMove(selected, to)}
+          />
+        );
+      })}
+      <IconButton icon="trash" name={`Delete ${item}`} onPress={onDelete} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { ...layout.row, gap: 0, paddingVertical: space.xs, paddingLeft: space.m },
+  item: { flex: 1, textAlign: 'right', textTransform: 'capitalize', paddingHorizontal: space.xs },
+});

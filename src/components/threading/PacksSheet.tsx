@@ -1,0 +1,128 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
+import { cardNumbersOf, packById } from '@/shared/weaving/turns';
+import type { Design, Pack } from '@/shared/weaving/types';
+import { cardsPhrase, shortPackName } from '@/shared/words/counts';
+import { Button, IconButton } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { Sheet } from '../ui/Sheet';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { useStableCallback } from '../ui/useStableCallback';
+
+const ROW_HEIGHT = 52;
+
+interface CardProps {
+  card: number;
+  pack: Pack;
+  assigned: boolean;
+  onAssign: (card: number) => void;
+}
+
+const CardChip = memo(function CardChip({ card, pack, assigned, onAssign }: CardProps) {
+  const ink = assigned ? colours.white : pack.displayHex;
+  return (
+    <Tap
+      aria-label={`Assign card ${card + 1}, in ${pack.name}`}
+      onPress={() => onAssign(card)}
+      style={[styles.card, assigned && { backgroundColor: pack.displayHex }]}
+    >
+      <Text preset="cell" colour={assigned ? colours.white : colours.ink}>
+        {card + 1}
+      </Text>
+      <Text preset="small" colour={ink} numberOfLines={1}>
+        {shortPackName(pack.name).replace(/^\d+$/, 'P$&')}
+      </Text>
+    </Tap>
+  );
+});
+
+interface Props {
+  design: Design;
+  /** The card whose chip opened the sheet. */
+  card: number;
+  selected: Pack;
+  onSelect: (pack: Pack) => void;
+  onNew: () => void;
+  onRename: (pack: Pack) => void;
+  onDelete: (pack: Pack) => void;
+  onAssign: (card: number) => void;
+}
+
+export function PacksSheet(props: Props): ReactElement {
+  const { design, card, selected, onSelect, onNew, onRename, onDelete } = props;
+  const onAssign = useStableCallback(props.onAssign);
+  const list = useRef<ScrollViewInstance>(null);
+  const index = design.packs.indexOf(selected);
+  const showSelected = (): void =>
+    list.current?.scrollTo({ y: Math.max(0, index - 1) * ROW_HEIGHT, animated: false });
+
+  return (
+    <Sheet title="Packs">
+      <ScrollView
+        ref={list}
+        nestedScrollEnabled
+        onContentSizeChange={showSelected}
+        style={styles.list}
+      >
+        {design.packs.map((pack) => (
+          <View key={pack.id} style={[styles.row, pack === selected && styles.selected]}>
+            <Tap
+              aria-label={`Select ${pack.name}${pack === selected ? ', selected' : ''}`}
+              onPress={() => onSelect(pack)}
+              style={[styles.select, { borderColor: pack.displayHex }]}
+            >
+              <Text preset="cell" numberOfLines={1}>
+                {pack.name}
+              </Text>
+              <Text preset="small" colour={colours.quiet} numberOfLines={1}>
+                {cardsPhrase(cardNumbersOf(design, pack.id))}
+              </Text>
+            </Tap>
+            <IconButton icon="edit" name={`Rename ${pack.name}`} onPress={() => onRename(pack)} />
+            <IconButton icon="trash" name={`Delete ${pack.name}`} onPress={() => onDelete(pack)} />
+          </View>
+        ))}
+      </ScrollView>
+      <View style={layout.row}>
+        <Button icon="plus" title="New pack" onPress={onNew} />
+        <Text preset="caption" colour={colours.quiet} style={layout.fill}>
+          Starts with card {card + 1}.
+        </Text>
+      </View>
+      <Text preset="label">Tap the cards that turn with {selected.name}</Text>
+      <View style={layout.wrap}>
+        {design.cards.map(({ id, packId }, at) => (
+          <CardChip
+            key={id}
+            card={at}
+            pack={packById(design, packId)}
+            assigned={packId === selected.id}
+            onAssign={onAssign}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...layout.panel, flexGrow: 0, maxHeight: ROW_HEIGHT * 3.5 },
+  row: { flexDirection: 'row', alignItems: 'center', height: ROW_HEIGHT },
+  selected: { backgroundColor: colours.sunken },
+  select: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: space.m,
+    borderLeftWidth: 6,
+  },
+  card: {
+    ...layout.panel,
+    ...layout.centre,
+    width: TARGET + 2,
+    height: TARGET + 2,
+    borderRadius: radius.cell,
+  },
+});

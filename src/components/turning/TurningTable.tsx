@@ -1,0 +1,145 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
+import { clamp } from '@/shared/weaving/lists';
+import { runningTurns } from '@/shared/weaving/turns';
+import { isOverLimit, packTwist } from '@/shared/weaving/twist';
+import type { Pack, Turn } from '@/shared/weaving/types';
+import { shortPackName, TURN_WORDS } from '@/shared/words/counts';
+import { Grid } from '../grid/Grid';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import type { Focus } from '../ui/useScrollWindow';
+import { useStableCallback } from '../ui/useStableCallback';
+
+const HEADER_HEIGHT = 32;
+const ROOM_FOR_WORDS = 96;
+// A table this small costs less to keep whole than to window.
+const CELLS_ALWAYS_MOUNTED = 48;
+
+interface CellProps {
+  pick: number;
+  column: number;
+  packName: string;
+  turn: Turn;
+  over: boolean;
+  width: number;
+  onFlip: (pick: number, column: number) => void;
+}
+
+const TurnCell = memo(function TurnCell(props: CellProps) {
+  const { pick, column, packName, turn, over, width, onFlip } = props;
+  const word = TURN_WORDS[turn];
+  return (
+    <Tap
+      aria-label={`Pick ${pick + 1}, ${packName}, ${word.toLowerCase()}${over ? ', over the limit' : ''}`}
+      onPress={() => onFlip(pick, column)}
+      style={[styles.cell, { width }, turn === 'B' && styles.back, over && styles.over]}
+    >
+      <Text preset="cell" style={over && styles.overText}>
+        {over ? `${turn} !` : turn}
+      </Text>
+    </Tap>
+  );
+});
+
+interface HeadProps {
+  name: string;
+  hex: string;
+  flagged: boolean;
+  width: number;
+}
+
+const PackHead = memo(function PackHead({ name, hex, flagged, width }: HeadProps) {
+  return (
+    <View style={[styles.head, { width, borderColor: hex }]}>
+      {flagged && <Icon name="reverse" size={14} colour={colours.danger} weight={2.6} />}
+      <Text preset="tag" colour={hex} numberOfLines={1} style={styles.name}>
+        {width < ROOM_FOR_WORDS - space.xl ? shortPackName(name) : name}
+      </Text>
+    </View>
+  );
+});
+
+interface Props {
+  packs: Pack[];
+  limit: number;
+  width: number;
+  selected: Focus;
+  column?: Focus;
+  addedFrom?: number;
+  onSelect: (pick: number) => void;
+  onMove: (from: number, to: number) => void;
+  onFlip: (pick: number, column: number) => void;
+}
+
+export function TurningTable(props: Props): ReactElement {
+  const { packs, limit, width, selected, column, addedFrom, onSelect, onMove } = props;
+  const onFlip = useStableCallback(props.onFlip);
+  const size = clamp(Math.floor((width - TARGET) / packs.length), TARGET + 4, 160);
+  const running = packs.map(runningTurns);
+  return (
+    <Grid
+      width={width}
+      rows={{
+        count: running[0].picks,
+        focus: selected,
+        atLeast: Math.ceil(CELLS_ALWAYS_MOUNTED / packs.length),
+      }}
+      columns={{ count: packs.length, size, focus: column }}
+      handles={{
+        along: 'rows',
+        noun: 'pick',
+        selected: selected.index,
+        addedFrom,
+        onSelect,
+        onMove,
+      }}
+      headerHeight={HEADER_HEIGHT}
+      renderLabel={(at) => (
+        <PackHead
+          name={packs[at].name}
+          hex={packs[at].displayHex}
+          flagged={packTwist(packs[at], limit).state === 'reverse'}
+          width={size}
+        />
+      )}
+      renderCell={(pick, at) => (
+        <TurnCell
+          pick={pick}
+          column={at}
+          packName={packs[at].name}
+          turn={packs[at].turns[pick] as Turn}
+          over={!packs[at].onSwivels && isOverLimit(running[at].countAt(pick + 1), limit)}
+          width={size}
+          onFlip={onFlip}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    ...layout.centre,
+    height: TARGET,
+    backgroundColor: colours.paper,
+    borderWidth: 1,
+    borderColor: colours.line,
+    borderRadius: radius.cell,
+  },
+  back: { backgroundColor: colours.backTurn },
+  over: { borderWidth: 2, borderColor: colours.danger },
+  overText: { color: colours.deepDanger },
+  head: {
+    ...layout.centre,
+    flexDirection: 'row',
+    gap: 2,
+    height: HEADER_HEIGHT - 2,
+    paddingHorizontal: 2,
+    borderBottomWidth: 3,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/shared/theme/tokens';
+import { clamp } from '@/shared/weaving/lists';
+import { clothOf } from '@/shared/weaving/stitches';
+import type { Design } from '@/shared/weaving/types';
+import { LiveBand } from '../band/LiveBand';
+import { layout, useHeight, useScreen } from '../ui/layout';
+import { TurningTable } from './TurningTable';
+
+const BESIDE_UP_TO = { cards: 32, packs: 3 };
+
+interface Props extends Omit<ComponentProps<typeof TurningTable>, 'packs' | 'width'> {
+  design: Design;
+}
+
+/** The table with its live drawing: beside it where both are narrow enough, and above it if not. */
+export function TurningWorkspace({ design, ...table }: Props): ReactElement {
+  const { cards, packs } = design;
+  const screen = useScreen();
+  const [height, onLayout] = useHeight(screen.height * 0.5);
+  const beside = cards.length <= BESIDE_UP_TO.cards && packs.length <= BESIDE_UP_TO.packs;
+  const drawing = beside
+    ? { width: clamp(cards.length * 7 + space.xl, 112, screen.width * 0.44), height }
+    : { width: screen.width, height: clamp(height * 0.25, 32, 112) };
+  return (
+    <View onLayout={onLayout} style={[styles.workspace, beside && styles.beside]}>
+      <LiveBand cloth={clothOf(design)} pick={table.selected.index + 1} {...drawing} />
+      <TurningTable
+        packs={packs}
+        width={beside ? screen.width - drawing.width : screen.width}
+        {...table}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { ...layout.fill, overflow: 'hidden' },
+  beside: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,63 @@
+import { use, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colours, radius, space } from '@/shared/theme/tokens';
+import { Button } from './Button';
+import { layout } from './layout';
+import { CloseContext } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** The sheet's one action. A sheet with an action offers Cancel, and any other offers Done. */
+  action?: ReactNode;
+  /** A tap outside then only puts the keyboard away, so typed text is not lost. */
+  hasFields?: boolean;
+  onCancel?: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, action, hasFields, onCancel, children }: Props): ReactElement {
+  const close = use(CloseContext);
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={hasFields ? Keyboard.dismiss : close}
+        style={[layout.fill, { minHeight: top + space.l }]}
+      />
+      <View style={[layout.phone, styles.sheet, { paddingBottom: bottom }]}>
+        <View style={styles.header}>
+          <Text role="heading" preset="heading" numberOfLines={2} style={layout.fill}>
+            {title}
+          </Text>
+          <Button kind="plain" title={action ? 'Cancel' : 'Done'} onPress={onCancel ?? close} />
+        </View>
+        <ScrollView
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        >
+          {children}
+        </ScrollView>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colours.ground,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.l },
+  scroller: { flexGrow: 0 },
+  content: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.m },
+  action: { padding: space.l, paddingTop: space.s },
+});

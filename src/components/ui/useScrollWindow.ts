@@ -1,0 +1,92 @@
+import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
+import { clamp, range } from '@/shared/weaving/lists';
+
+/** Items to keep in view. A new object brings them back after the weaver has scrolled away. */
+export interface Focus {
+  index: number;
+  through?: number;
+}
+
+interface Options {
+  count: number;
+  size: number;
+  viewport: number;
+  /** Items kept mounted beyond each edge. */
+  overscan: number;
+  /** Up to this many are simply all mounted. */
+  atLeast?: number;
+  horizontal?: boolean;
+  focus?: Focus;
+}
+
+export interface ScrollWindow {
+  mounted: number[];
+  /** A key that an item entering the window takes over from one leaving it. */
+  slotOf: (index: number) => number;
+  size: number;
+  count: number;
+  viewport: number;
+  offset: () => number;
+  scrollTo: (offset: number) => void;
+  scrollProps: Required<
+    Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange' | 'scrollEventThrottle'>
+  >;
+}
+
+/** Says which of many equal items to mount, so that cost follows the screen and not the band. */
+export function useScrollWindow(
+  scrollerRef: RefObject<ScrollViewInstance | null>,
+  { count, size, viewport, overscan, atLeast = 0, horizontal, focus }: Options,
+): ScrollWindow {
+  const scrolled = useRef(0);
+  const [firstInView, setFirstInView] = useState(0);
+  const inView = Math.ceil(viewport / size) + 1;
+  const slots = Math.max(atLeast, inView + 2 * overscan);
+  const first = clamp(firstInView - ((slots - inView) >> 1), 0, Math.max(0, count - slots));
+
+  const onOffset = useCallback(
+    (offset: number) => {
+      scrolled.current = offset;
+      setFirstInView(Math.floor(offset / size));
+    },
+    [size],
+  );
+
+  const scrollTo = useCallback(
+    (wanted: number) => {
+      const offset = clamp(wanted, 0, Math.max(0, count * size - viewport));
+      scrollerRef.current?.scrollTo({ [horizontal ? 'x' : 'y']: offset, animated: false });
+      onOffset(offset);
+    },
+    [count, size, viewport, horizontal, onOffset, scrollerRef],
+  );
+
+  const bringIntoView = useCallback(
+    (again: boolean) => {
+      if (!focus) return;
+      const start = Math.min(focus.index, count - 1) * size;
+      const end = Math.min((focus.through ?? focus.index) + 1, count) * size;
+      const offset = Math.min(start, Math.max(scrolled.current, end - viewport));
+      if (again || offset !== scrolled.current) scrollTo(offset);
+    },
+    [focus, count, size, viewport, scrollTo],
+  );
+  useLayoutEffect(() => bringIntoView(false), [bringIntoView]);
+
+  return {
+    mounted: range(first, Math.min(count, first + slots) - 1),
+    slotOf: (index) => index % slots,
+    size,
+    count,
+    viewport,
+    offset: () => scrolled.current,
+    scrollTo,
+    scrollProps: {
+      onScroll: ({ nativeEvent }) => onOffset(nativeEvent.contentOffset[horizontal ? 'x' : 'y']),
+      // A phone clamps a scroll that is sent before the content has grown, so it is sent again.
+      onContentSizeChange: () => bringIntoView(true),
+      scrollEventThrottle: 16,
+    },
+  };
+}
