@@ -1,0 +1,66 @@
+import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
+import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
+import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
+import { useFonts } from 'expo-font';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { layout } from '@/components/ui/layout';
+import { openRepository } from '@/shared/platform/openRepository';
+import { openStore, type AppStore } from '@/shared/store/store';
+import { colours } from '@/shared/theme/tokens';
+import { CannotOpen, ScreenFailed } from './Failures';
+import { Navigator } from './Navigator';
+import { WithNotices } from './Notices';
+
+type Opening = { store: AppStore } | { error: unknown } | null;
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts({
+    NotoSans_400Regular,
+    NotoSans_600SemiBold,
+    Literata_600SemiBold,
+  });
+  const [opening, setOpening] = useState<Opening>(null);
+  const waiting = opening === null;
+  useEffect(() => {
+    if (!waiting) return;
+    openRepository()
+      .then(openStore)
+      .then(
+        (store) => setOpening({ store }),
+        (error: unknown) => setOpening({ error }),
+      );
+  }, [waiting]);
+
+  const ready = opening && (fontsLoaded || fontError);
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar barStyle="dark-content" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <View style={[layout.phone, styles.app]}>
+          {ready && 'error' in opening && (
+            <CannotOpen error={opening.error} onRetry={() => setOpening(null)} />
+          )}
+          {ready && 'store' in opening && (
+            <Provider store={opening.store}>
+              <WithNotices>
+                <ErrorBoundary FallbackComponent={ScreenFailed}>
+                  <Navigator />
+                </ErrorBoundary>
+              </WithNotices>
+            </Provider>
+          )}
+        </View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colours.sunken },
+  app: { flex: 1, backgroundColor: colours.ground },
+});

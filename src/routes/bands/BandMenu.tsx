@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { EntrySheet } from '@/components/ui/EntrySheet';
+import { Overlay } from '@/components/ui/Overlay';
+import { Sheet } from '@/components/ui/Sheet';
+import { readName } from '@/shared/input/names';
+import { changeBand, deleteBand, duplicateBand } from '@/shared/store/bandActions';
+import type { Thunk } from '@/shared/store/store';
+import { LIMITS } from '@/shared/weaving/limits';
+import { useAppDispatch, useListedBand } from '../storeHooks';
+
+export function BandMenu({
+  bandId,
+  onClose,
+}: {
+  bandId: string;
+  onClose: () => void;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const { name, band, session } = useListedBand(bandId);
+  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const finishWith = (action: Thunk<unknown>): void => {
+    onClose();
+    dispatch(action);
+  };
+  const weave = session ? `, with your place at pick ${session.currentPick}` : '';
+
+  return (
+    <Overlay onClose={onClose}>
+      {step === 'menu' && (
+        <Sheet title={name}>
+          <Button icon="edit" title="Rename" disabled={!band} onPress={() => setStep('rename')} />
+          <Button
+            icon="copy"
+            title="Duplicate"
+            disabled={!band}
+            onPress={() => finishWith(duplicateBand(band!))}
+          />
+          <Button kind="danger" icon="trash" title="Delete" onPress={() => setStep('delete')} />
+        </Sheet>
+      )}
+      {step === 'rename' && (
+        <EntrySheet
+          title="Rename band"
+          label="Name"
+          initial={name}
+          read={(typed) => readName(typed, LIMITS.bandName)}
+          confirm="Save"
+          onConfirm={(renamed) => finishWith(changeBand(bandId, { name: renamed }))}
+        />
+      )}
+      {step === 'delete' && (
+        <ConfirmSheet
+          question="Delete this band?"
+          consequence={`“${name}” will be gone for good${weave}.`}
+          confirm="Delete"
+          onConfirm={() => finishWith(deleteBand(bandId))}
+        />
+      )}
+    </Overlay>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReverseBadge } from '@/components/twist/ReverseBadge';
+import { IconButton } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { Focus } from '@/components/ui/useScrollWindow';
+import { redo, undo } from '@/shared/store/editActions';
+import { historyOf } from '@/shared/store/undoSlice';
+import { space } from '@/shared/theme/tokens';
+import { picksPerRepeat } from '@/shared/weaving/turns';
+import { flaggedPacks } from '@/shared/weaving/twist';
+import { flagSummary } from '@/shared/words/editorTwist';
+import type { ScreenProps } from '../navigation';
+import { useAppDispatch, useAppSelector, useBand } from '../storeHooks';
+import { PreviewView } from './PreviewView';
+import { ThreadingView } from './ThreadingView';
+import { TurningView } from './TurningView';
+
+type Segment = 'Threading' | 'Turning' | 'Preview';
+
+/** The selected card or pick, kept within the band when Undo shortens it. */
+function useSelection(count: number): [Focus, (focus: Focus) => void] {
+  const [focus, setFocus] = useState<Focus>({ index: 0 });
+  return [focus.index < count ? focus : { index: count - 1 }, setFocus];
+}
+
+export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
+  const { bandId } = route.params;
+  const dispatch = useAppDispatch();
+  const band = useBand(bandId);
+  const limit = useAppSelector((state) => state.settings.twistLimit);
+  const canUndo = useAppSelector((state) => historyOf(state.undo, bandId).past.length > 0);
+  const canRedo = useAppSelector((state) => historyOf(state.undo, bandId).future.length > 0);
+
+  // Held here, so that a look at Preview does not lose the weaver's place in a grid.
+  const [segment, setSegment] = useState<Segment>('Threading');
+  const [card, setCard] = useSelection(band.design.cards.length);
+  const [pick, setPick] = useSelection(picksPerRepeat(band.design));
+  // Every hole starts in colour 1, so the first tap should paint something else.
+  const [colourId, setColourId] = useState(band.design.palette[1]?.id);
+
+  const flagged = flaggedPacks(band.design.packs, limit);
+  const warning = flagged.length > 0 ? flagSummary(flagged) : null;
+  useAnnouncement(warning);
+
+  return (
+    <Screen
+      title={band.name}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          <IconButton
+            icon="undo"
+            name="Undo"
+            disabled={!canUndo}
+            onPress={() => dispatch(undo(bandId))}
+          />
+          <IconButton
+            icon="redo"
+            name="Redo"
+            disabled={!canRedo}
+            onPress={() => dispatch(redo(bandId))}
+          />
+        </>
+      }
+    >
+      <View style={styles.segments}>
+        <Segmented<Segment>
+          role="tab"
+          selected={segment}
+          onSelect={setSegment}
+          options={[
+            { value: 'Threading', title: 'Threading' },
+            {
+              value: 'Turning',
+              title: 'Turning',
+              name: warning ? `Turning, ${warning}` : undefined,
+              mark: warning && <ReverseBadge text="" />,
+            },
+            { value: 'Preview', title: 'Preview' },
+          ]}
+        />
+      </View>
+      {segment === 'Threading' && (
+        <ThreadingView
+          band={band}
+          card={card}
+          colourId={colourId}
+          onCard={setCard}
+          onColour={setColourId}
+        />
+      )}
+      {segment === 'Turning' && (
+        <TurningView band={band} limit={limit} pick={pick} onPick={setPick} />
+      )}
+      {segment === 'Preview' && (
+        <PreviewView band={band} flagged={flagged} onShowTwist={() => setSegment('Turning')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: space.m, paddingBottom: space.s },
+});

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { ColourSheet } from '@/components/palette/ColourSheet';
+import { PaletteBar } from '@/components/palette/PaletteBar';
+import { Overlay } from '@/components/ui/Overlay';
+import { editDesign, type Edit } from '@/shared/store/editActions';
+import { newId } from '@/shared/store/ids';
+import { unusedYarn } from '@/shared/weaving/colours';
+import { putColour, removeColour, withRoomForColour } from '@/shared/weaving/paletteEdits';
+import type { Band, Colour } from '@/shared/weaving/types';
+import { useAppDispatch } from '../storeHooks';
+
+interface Props {
+  band: Band;
+  selected: Colour;
+  onSelect: (colourId: string) => void;
+}
+
+export function Palette({ band, selected, onSelect }: Props): ReactElement {
+  const { palette } = band.design;
+  const dispatch = useAppDispatch();
+  const [editing, setEditing] = useState<Colour | null>(null);
+  const known = editing !== null && palette.includes(editing);
+
+  const add = (): void => {
+    if (!dispatch(editDesign(band.id, withRoomForColour))) return;
+    setEditing({ id: newId(), hex: unusedYarn(palette.map(({ hex }) => hex)), label: '' });
+  };
+  const closeAfter = (edit: Edit): void => {
+    if (dispatch(editDesign(band.id, edit))) setEditing(null);
+  };
+
+  return (
+    <>
+      <PaletteBar
+        palette={palette}
+        selected={selected}
+        onSelect={({ id }) => onSelect(id)}
+        onEdit={() => setEditing(selected)}
+        onAdd={add}
+      />
+      {editing && (
+        <Overlay onClose={() => setEditing(null)}>
+          <ColourSheet
+            colour={editing}
+            number={1 + (known ? palette.indexOf(editing) : palette.length)}
+            onSave={(colour) => {
+              closeAfter((old) => putColour(old, colour));
+              onSelect(colour.id);
+            }}
+            onRemove={known ? () => closeAfter((old) => removeColour(old, editing.id)) : undefined}
+          />
+        </Overlay>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BandScroll } from '@/components/band/BandScroll';
+import { FlagBanner } from '@/components/twist/FlagBanner';
+import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/ui/Choice';
+import { layout, useHeight, useScreen } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { colours, space } from '@/shared/theme/tokens';
+import { range } from '@/shared/weaving/lists';
+import { clothOf, repeatsUntilCardsAreBack } from '@/shared/weaving/stitches';
+import { picksPerRepeat } from '@/shared/weaving/turns';
+import type { Band, Pack } from '@/shared/weaving/types';
+import { useStack } from '../navigation';
+import { useOpenLoom } from '../weave/useOpenLoom';
+
+interface Props {
+  band: Band;
+  flagged: Pack[];
+  onShowTwist: () => void;
+}
+
+export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement {
+  const stack = useStack();
+  const openLoom = useOpenLoom(band.id);
+  const screen = useScreen();
+  const [height, onLayout] = useHeight(screen.height - 300);
+  const [tiled, setTiled] = useState(false);
+  const repeats = tiled ? 3 : 1;
+  const picks = picksPerRepeat(band.design);
+  const backAfter = repeatsUntilCardsAreBack(band.design);
+
+  return (
+    <>
+      {flagged.length > 0 && <FlagBanner flagged={flagged} onPress={onShowTwist} />}
+      <View onLayout={onLayout} style={layout.fill}>
+        <BandScroll
+          cloth={clothOf(band.design)}
+          picks={picks * repeats}
+          width={screen.width}
+          height={height}
+          ticks={range(0, repeats - 1).map((repeat) => repeat * picks + 1)}
+        />
+      </View>
+      <View style={styles.actions}>
+        {backAfter > 1 && (
+          <Text preset="caption" colour={colours.quiet}>
+            The cards are back at their start after {backAfter} repeats.
+          </Text>
+        )}
+        <Choice
+          role="switch"
+          title="Show 3 repeats"
+          checked={tiled}
+          onPress={() => setTiled(!tiled)}
+        />
+        <View style={layout.row}>
+          <Button
+            icon="slip"
+            title="Warp slip"
+            onPress={() => stack.navigate('WarpSlip', { bandId: band.id })}
+            style={layout.fill}
+          />
+        </View>
+        <Button kind="primary" title="Start weaving" onPress={openLoom} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    padding: space.m,
+    paddingTop: space.s,
+    gap: space.s,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.paper,
+  },
+});

@@ -1,0 +1,154 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OrderBar } from '@/components/grid/OrderBar';
+import { TurningWorkspace } from '@/components/turning/TurningWorkspace';
+import { BalanceAllSheet } from '@/components/twist/BalanceAllSheet';
+import { PackTwistSheet } from '@/components/twist/PackTwistSheet';
+import { TwistFooter } from '@/components/twist/TwistFooter';
+import { Button } from '@/components/ui/Button';
+import { layout, useScreen } from '@/components/ui/layout';
+import { Note } from '@/components/ui/Note';
+import { Overlay } from '@/components/ui/Overlay';
+import type { Focus } from '@/components/ui/useScrollWindow';
+import { editDesign, undo, type Edit } from '@/shared/store/editActions';
+import { space } from '@/shared/theme/tokens';
+import { packsToBalance } from '@/shared/weaving/balance';
+import { setOnSwivels } from '@/shared/weaving/packEdits';
+import { addPick, deletePick, flipTurn, insertPick, movePick } from '@/shared/weaving/pickEdits';
+import { totalPicksOf } from '@/shared/weaving/session';
+import { cardNumbersOf, picksPerRepeat } from '@/shared/weaving/turns';
+import { packTwist } from '@/shared/weaving/twist';
+import type { Band } from '@/shared/weaving/types';
+import { useAppDispatch } from '../storeHooks';
+import { useBalancing } from './useBalancing';
+
+const TALL_SCREEN = 760;
+
+interface Props {
+  band: Band;
+  limit: number;
+  pick: Focus;
+  onPick: (pick: Focus) => void;
+}
+
+export function TurningView({ band, limit, pick, onPick }: Props): ReactElement {
+  const { design } = band;
+  const dispatch = useAppDispatch();
+  const tall = useScreen().height >= TALL_SCREEN;
+  const picks = picksPerRepeat(design);
+  const totalPicks = totalPicksOf(band);
+  const [sheet, setSheet] = useState<{ packId: string } | 'balanceAll' | null>(null);
+  // Opens on the first flagged pack, which may be far down a list of thirty.
+  const [column, setColumn] = useState<Focus>(() => ({
+    index: Math.max(
+      0,
+      design.packs.findIndex((pack) => packTwist(pack, limit).state === 'reverse'),
+    ),
+  }));
+  const { report, balance, applyToAll, dismiss } = useBalancing(band, (index, through) => {
+    setSheet(null);
+    onPick({ index, through });
+  });
+
+  const edit = (change: Edit, thenSelect?: number): void => {
+    const done = dispatch(editDesign(band.id, change));
+    if (done && thenSelect !== undefined) onPick({ index: thenSelect });
+  };
+  const move = (from: number, to: number): void => edit((old) => movePick(old, from, to), to);
+  const showPack = (packId: string): void =>
+    setColumn({ index: design.packs.findIndex(({ id }) => id === packId) });
+  const balanceAndShow = (packId: string): void => {
+    setSheet(null);
+    showPack(packId);
+    balance(packId);
+  };
+  const opened = design.packs.find(({ id }) => typeof sheet === 'object' && id === sheet?.packId);
+
+  return (
+    <>
+      <TurningWorkspace
+        design={design}
+        limit={limit}
+        selected={pick}
+        column={column}
+        addedFrom={report?.addedFrom}
+        onSelect={(index) => onPick({ index })}
+        onMove={move}
+        onFlip={(at, index) => {
+          edit((old) => flipTurn(old, at, index), at);
+          setColumn({ index });
+        }}
+      />
+      {report && (
+        <View style={styles.report}>
+          <Note
+            headline={report.headline}
+            detail={report.detail}
+            caution={report.othersWorse || report.addedFrom === undefined}
+            onDismiss={dismiss}
+          >
+            {report.addedFrom !== undefined && (
+              <Button title="Undo" name="Undo Balance" onPress={() => dispatch(undo(band.id))} />
+            )}
+            {report.othersWorse && (
+              <Button
+                kind="primary"
+                title="Balance all packs instead"
+                style={layout.fill}
+                onPress={() => {
+                  dispatch(undo(band.id));
+                  setSheet('balanceAll');
+                }}
+              />
+            )}
+          </Note>
+        </View>
+      )}
+      <OrderBar
+        noun="pick"
+        selected={pick.index}
+        count={picks}
+        onInsert={() => edit((old) => insertPick(old, pick.index), pick.index + 1)}
+        onDelete={() => edit((old) => deletePick(old, pick.index))}
+        onMove={move}
+      >
+        <Button icon="plus" title="Add pick" onPress={() => edit(addPick, picks)} />
+      </OrderBar>
+      <TwistFooter
+        packs={design.packs}
+        limit={limit}
+        totalPicks={totalPicks}
+        rows={tall ? 2.5 : report ? 1 : design.packs.length === 2 ? 2 : 1.5}
+        focus={column}
+        canBalanceAll={packsToBalance(design).length > 0}
+        onFocus={(index) => setColumn({ index })}
+        onOpen={(packId) => setSheet({ packId })}
+        onBalance={balanceAndShow}
+        onBalanceAll={() => setSheet('balanceAll')}
+      />
+      {sheet && (
+        <Overlay onClose={() => setSheet(null)}>
+          {opened ? (
+            <PackTwistSheet
+              pack={opened}
+              cards={cardNumbersOf(design, opened.id)}
+              limit={limit}
+              totalPicks={totalPicks}
+              onShowPick={(number) => {
+                setSheet(null);
+                showPack(opened.id);
+                onPick({ index: number - 1 });
+              }}
+              onBalance={() => balanceAndShow(opened.id)}
+              onSwivels={(on) => edit((old) => setOnSwivels(old, opened.id, on))}
+            />
+          ) : (
+            <BalanceAllSheet design={design} onApply={applyToAll} />
+          )}
+        </Overlay>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ report: { paddingHorizontal: space.s, paddingTop: space.xs } });

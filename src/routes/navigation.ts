@@ -1,0 +1,21 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { PatternChange } from '@/shared/weaving/session';
+
+export type TabRoutes = { Bands: undefined; Weave: undefined; Settings: undefined };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Editor: { bandId: string };
+  WarpSlip: { bandId: string };
+  Loom: { bandId: string; change: PatternChange | null };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useStack(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}

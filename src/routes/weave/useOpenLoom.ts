@@ -1,0 +1,9 @@
+import { openWeave } from '@/shared/store/weaveActions';
+import { useStack } from '../navigation';
+import { useAppDispatch } from '../storeHooks';
+
+export function useOpenLoom(bandId: string): () => void {
+  const dispatch = useAppDispatch();
+  const stack = useStack();
+  return () => stack.navigate('Loom', { bandId, change: dispatch(openWeave(bandId)) });
+}

@@ -1,0 +1,88 @@
+import { contentsOf, databaseOf, readDatabase, replaceDatabase } from './browserDatabase';
+
+const ROLES = ['button', 'tab', 'radio', 'switch', 'img', 'heading', 'textbox'];
+
+/** An accessible name, which may go on after a comma. */
+const whole = (name) => new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}(,|$)`);
+
+/** Works the app as a person does: by the names of its controls. */
+export class Driver {
+  constructor(page, url = '/') {
+    this.page = page;
+    this.url = url;
+  }
+
+  /** Looks in the open sheet if there is one, as the rest of the screen is then out of reach. */
+  get front() {
+    return this.page.locator('[aria-modal="true"], body:not(:has([aria-modal="true"]))');
+  }
+
+  find(name, roles = ROLES) {
+    const pattern = typeof name === 'string' ? whole(name) : name;
+    return roles
+      .map((role) => this.front.getByRole(role, { name: pattern }))
+      .reduce((all, one) => all.or(one));
+  }
+
+  control(name) {
+    return this.find(name, ROLES.slice(0, 4));
+  }
+
+  field(name) {
+    return this.find(name, ['textbox']);
+  }
+
+  text(text) {
+    return this.front.getByText(text).filter({ visible: true });
+  }
+
+  async tap(...names) {
+    for (const name of names) await this.control(name).click();
+  }
+
+  /** As fast as taps can be sent, with no wait for the screen. */
+  async tapTimes(name, times) {
+    await this.control(name).evaluate((element, count) => {
+      for (let tap = 0; tap < count; tap++) element.click();
+    }, times);
+  }
+
+  async open() {
+    await this.page.goto(this.url);
+    await this.control('New band').waitFor();
+  }
+
+  async openWith(contents) {
+    await this.open();
+    await replaceDatabase(this.page, await databaseOf(contents));
+    await this.open();
+  }
+
+  async edit(band, segment?, sessions = []) {
+    await this.openWith({ bands: [band], sessions });
+    await this.tap(band.name);
+    if (segment) await this.tap(segment);
+  }
+
+  async weave(band, session?) {
+    await this.edit(band, 'Preview', session ? [session] : []);
+    await this.tap('Start weaving');
+  }
+
+  async createBand(name, cards) {
+    await this.tap('New band');
+    await this.field('Name').fill(name);
+    await this.field('Cards').fill(String(cards));
+    await this.tap('Create');
+  }
+
+  async jumpTo(pick) {
+    await this.tap('Jump to pick');
+    await this.field('Pick number').fill(String(pick));
+    await this.tap('Go');
+  }
+
+  async stored() {
+    return contentsOf(await readDatabase(this.page));
+  }
+}
