@@ -25,13 +25,11 @@ export function bandFromDraft(draft, id = 'band') {
   return { id, name: draft.name, design, warp: newWarp(10), createdAt: NOW, updatedAt: NOW };
 }
 
-/** The drafts of the project, and those in the folder that DRAFTS names. */
-export function knownDrafts() {
-  return [path.resolve('testing/drafts'), process.env.DRAFTS].filter(Boolean).flatMap((folder) =>
-    readdirSync(folder)
-      .filter((file) => file.endsWith('.json'))
-      .map((file) => JSON.parse(readFileSync(path.join(folder, file), 'utf8'))),
-  );
+/** The drafts with known results: the project's own, or those in the folder that DRAFTS names. */
+export function knownDrafts(folder = process.env.DRAFTS ?? 'testing/drafts') {
+  return readdirSync(folder)
+    .filter((file) => file.endsWith('.json'))
+    .map((file) => JSON.parse(readFileSync(path.join(folder, file), 'utf8')));
 }
 
 /** One string of turns a pack, and two four-colour cards in each. */

@@ -24,7 +24,7 @@ interface Props {
 export function BandScroll({ cloth, picks, width, height, ticks }: Props): ReactElement {
   const cards = cloth.cards.length;
   const fitted = clamp(cellFilling(height - 2 * space.s, picks), CELL_SIZES.min, CELL_SIZES.max);
-  const cell = Math.min(fitted, (width - TICK_WIDTH - space.s) / cards);
+  const cell = Math.min(fitted, (width - TICK_WIDTH - space.l) / cards);
   const row = rowHeightOf(cell);
   const scroller = useRef<ScrollViewInstance>(null);
   const opensAt = picks - ticks[0];
@@ -52,7 +52,7 @@ export function BandScroll({ cloth, picks, width, height, ticks }: Props): React
       contentContainerStyle={styles.content}
       {...rows.scrollProps}
     >
-      <View style={{ marginLeft: cards * cell + 2 * TICK_WIDTH > width ? TICK_WIDTH : 0 }}>
+      <View style={{ marginLeft: Math.max(0, cards * cell + 2 * TICK_WIDTH - width) }}>
         <View
           role="img"
           accessible

@@ -28,7 +28,9 @@ export function OrderBar(props: Props): ReactElement {
       <Text preset="tag" colour={colours.quiet} style={styles.item}>
         {item}
       </Text>
-      {onInsert && <IconButton icon="copy" name={`Insert a copy of ${item}`} onPress={onInsert} />}
+      {onInsert && (
+        <IconButton icon="insert" name={`Insert ${noun}, a copy of ${item}`} onPress={onInsert} />
+      )}
       {WAYS[noun].map((way, later) => {
         const to = selected + (later ? 1 : -1);
         return (

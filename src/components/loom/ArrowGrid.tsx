@@ -7,12 +7,13 @@ import type { PackStep } from '@/shared/weaving/loom';
 import { pickByCard } from '@/shared/words/loomWords';
 import { layout, useScreen } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { PackArrow, type Detail } from './PackArrow';
+import type { Detail } from './ArrowFace';
+import { PackArrow } from './PackArrow';
 
 const GAP = 4;
 const READ_OUT_HEIGHT = 44;
 // The header, the pick number, a few rows of band, the twist rail and the buttons.
-const REST_OF_SCREEN = 344;
+const REST_OF_SCREEN = 376;
 
 function columnsFor(packs: number): number {
   if (packs <= 4) return packs;
@@ -35,9 +36,9 @@ export function ArrowGrid({ steps, onOpen }: Props): ReactElement {
   const rows = Math.ceil(steps.length / columns);
   const room = screen.height - top - bottom - REST_OF_SCREEN - (roomy ? 0 : READ_OUT_HEIGHT);
   const width = Math.floor((screen.width - 2 * space.m + GAP) / columns - GAP);
-  const tallest = roomy ? clamp(room - 130, 164, 184) : Math.min(112, width * 1.3);
+  const tallest = roomy ? clamp(room - 100, 164, 184) : Math.min(100, width * 1.2);
   const height = clamp(Math.floor(room / rows - GAP), TARGET, tallest);
-  const detail: Detail = roomy ? 'roomy' : height >= 68 ? 'compact' : 'least';
+  const detail: Detail = roomy ? 'roomy' : height >= 66 ? 'compact' : 'least';
   return (
     <View style={styles.grid}>
       <View style={layout.wrap}>

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.m, paddingVertical: space.s, gap: space.s },
   next: {
     ...layout.centre,
-    height: 68,
+    height: 62,
     borderRadius: radius.control,
     backgroundColor: colours.ink,
   },

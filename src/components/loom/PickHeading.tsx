@@ -30,7 +30,7 @@ export function PickHeading({ pick, total, picksPerRepeat }: Props): ReactElemen
         <View style={styles.repeat}>
           <Text preset="cell">Repeat {repeat}</Text>
           <Text preset="small" colour={colours.quiet}>
-            {position} of {picksPerRepeat} in it
+            Row {position} of {picksPerRepeat}
           </Text>
         </View>
       </View>

@@ -49,7 +49,6 @@ export function WovenBand({ cloth, pick }: { cloth: Cloth; pick: number }): Reac
 const styles = StyleSheet.create({
   stage: {
     flex: 1,
-    minHeight: FELL_HEIGHT + 20,
     alignItems: 'center',
     justifyContent: 'flex-end',
     overflow: 'hidden',

@@ -32,7 +32,7 @@ const CardChip = memo(function CardChip({ card, pack, assigned, onAssign }: Card
         {card + 1}
       </Text>
       <Text preset="small" colour={ink} numberOfLines={1}>
-        {shortPackName(pack.name).replace(/^\d+$/, 'P$&')}
+        {shortPackName(pack.name)}
       </Text>
     </Tap>
   );

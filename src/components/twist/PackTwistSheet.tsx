@@ -4,7 +4,7 @@ import { colours } from '@/shared/theme/tokens';
 import { packTwist } from '@/shared/weaving/twist';
 import type { Pack } from '@/shared/weaving/types';
 import { cardsPhrase, counted, turnsPhrase } from '@/shared/words/counts';
-import { loomForecast } from '@/shared/words/editorTwist';
+import { ALREADY_BALANCED, loomForecast } from '@/shared/words/editorTwist';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
@@ -46,7 +46,7 @@ export function PackTwistSheet(props: Props): ReactElement {
         <Button kind="primary" title="Balance" disabled={net === 0} onPress={onBalance} />
         <Text preset="note" colour={colours.quiet} style={layout.fill}>
           {net === 0
-            ? 'Already balanced'
+            ? ALREADY_BALANCED
             : `Adds ${counted(Math.abs(net), `${net > 0 ? 'back' : 'forward'} pick`)} to the repeat.`}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, space, TARGET } from '@/shared/theme/tokens';
 import { turnsPhrase } from '@/shared/words/counts';
-import { twistName, type Tone } from '@/shared/words/editorTwist';
+import { ALREADY_BALANCED, twistName, type Tone } from '@/shared/words/editorTwist';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Tap } from '../ui/Tap';
@@ -39,6 +39,11 @@ export const TwistRow = memo(function TwistRow(props: Props): ReactElement {
             {name}
           </Text>
           <Text preset="cell">{turnsPhrase(net)}</Text>
+          {net === 0 && text !== ALREADY_BALANCED && (
+            <Text preset="small" colour={colours.quiet} numberOfLines={1}>
+              {ALREADY_BALANCED}
+            </Text>
+          )}
         </View>
         <Text preset="small" colour={TONE_INKS[tone]} numberOfLines={2}>
           {text}

@@ -27,9 +27,10 @@ export function Note({ headline, detail, caution, onDismiss, children }: Props):
             {!!detail && <Text preset="caption">{detail}</Text>}
           </View>
         </ScrollView>
+        {!detail && children}
         <IconButton icon="close" name="Dismiss" onPress={onDismiss} />
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
+      {!!detail && children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }

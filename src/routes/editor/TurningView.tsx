@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { OrderBar } from '@/components/grid/OrderBar';
 import { TurningWorkspace } from '@/components/turning/TurningWorkspace';
 import { BalanceAllSheet } from '@/components/twist/BalanceAllSheet';
+import { BalanceNote } from '@/components/twist/BalanceNote';
 import { PackTwistSheet } from '@/components/twist/PackTwistSheet';
 import { TwistFooter } from '@/components/twist/TwistFooter';
 import { Button } from '@/components/ui/Button';
-import { layout, useScreen } from '@/components/ui/layout';
-import { Note } from '@/components/ui/Note';
+import { useScreen } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
 import type { Focus } from '@/components/ui/useScrollWindow';
 import { editDesign, undo, type Edit } from '@/shared/store/editActions';
-import { space } from '@/shared/theme/tokens';
 import { packsToBalance } from '@/shared/weaving/balance';
 import { setOnSwivels } from '@/shared/weaving/packEdits';
 import { addPick, deletePick, flipTurn, insertPick, movePick } from '@/shared/weaving/pickEdits';
@@ -80,29 +78,15 @@ export function TurningView({ band, limit, pick, onPick }: Props): ReactElement 
         }}
       />
       {report && (
-        <View style={styles.report}>
-          <Note
-            headline={report.headline}
-            detail={report.detail}
-            caution={report.othersWorse || report.addedFrom === undefined}
-            onDismiss={dismiss}
-          >
-            {report.addedFrom !== undefined && (
-              <Button title="Undo" name="Undo Balance" onPress={() => dispatch(undo(band.id))} />
-            )}
-            {report.othersWorse && (
-              <Button
-                kind="primary"
-                title="Balance all packs instead"
-                style={layout.fill}
-                onPress={() => {
-                  dispatch(undo(band.id));
-                  setSheet('balanceAll');
-                }}
-              />
-            )}
-          </Note>
-        </View>
+        <BalanceNote
+          report={report}
+          onUndo={() => dispatch(undo(band.id))}
+          onBalanceAll={() => {
+            dispatch(undo(band.id));
+            setSheet('balanceAll');
+          }}
+          onDismiss={dismiss}
+        />
       )}
       <OrderBar
         noun="pick"
@@ -150,5 +134,3 @@ export function TurningView({ band, limit, pick, onPick }: Props): ReactElement 
     </>
   );
 }
-
-const styles = StyleSheet.create({ report: { paddingHorizontal: space.s, paddingTop: space.xs } });

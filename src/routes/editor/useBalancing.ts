@@ -1,20 +1,11 @@
 import { useState } from 'react';
+import type { BalanceReport } from '@/components/twist/BalanceNote';
 import { editDesign } from '@/shared/store/editActions';
 import { balancePack, twistChanges, type BalancePlan } from '@/shared/weaving/balance';
 import { packById } from '@/shared/weaving/turns';
 import type { Band, Design } from '@/shared/weaving/types';
 import { balancedHeadline, sideEffects, tooLong } from '@/shared/words/editorTwist';
 import { useAppDispatch } from '../storeHooks';
-
-export interface BalanceReport {
-  /** The report holds only while this is still the design. */
-  design: Design;
-  headline: string;
-  detail: string;
-  /** Index of the first added pick. Absent if the balance was refused. */
-  addedFrom?: number;
-  othersWorse: boolean;
-}
 
 interface Balancing {
   report: BalanceReport | null;
@@ -28,9 +19,10 @@ export function useBalancing(
   onAdded: (first: number, last: number) => void,
 ): Balancing {
   const dispatch = useAppDispatch();
-  const [report, setReport] = useState<BalanceReport | null>(null);
+  // A report holds only while the design is still the one that it speaks of.
+  const [report, setReport] = useState<(BalanceReport & { design: Design }) | null>(null);
 
-  const apply = (plan: BalancePlan, told: Omit<BalanceReport, 'design'>): void => {
+  const apply = (plan: BalancePlan, told: BalanceReport): void => {
     const addedFrom = plan.needs - plan.added;
     dispatch(editDesign(id, () => plan.design));
     setReport({ ...told, design: plan.design, addedFrom });

@@ -20,7 +20,7 @@ it('never flags a pack on swivels', () => {
 it.each([
   ['FFFF', null, 'caution', 'Gains 1 turn each repeat: over the limit at pick 17'],
   ['FFFF', 20, 'caution', 'Gains 1 turn each repeat: over the limit at pick 17'],
-  ['FFFF', 16, 'quiet', 'Gains 1 turn each repeat: the band ends before pick 17, in time'],
+  ['FFFF', 16, 'quiet', 'Gains 1 turn each repeat: the band ends before the limit'],
   ['F'.repeat(20) + 'B'.repeat(20), null, 'caution', 'Peaks at 5 turns on pick 20, then unwinds'],
   ['FB', null, 'quiet', 'Already balanced'],
   ['B'.repeat(18), null, 'danger', 'Over the limit at pick 17'],

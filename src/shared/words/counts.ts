@@ -36,7 +36,7 @@ export function colourName({ label }: Colour, number: number): string {
   return label ? `Colour ${number}, ${label}` : `Colour ${number}`;
 }
 
-/** For narrow cells: "Pack 12" is 12, and a pack with a name of its own keeps it. */
+/** For narrow cells: "Pack 12" is P12, and a pack with a name of its own keeps it. */
 export function shortPackName(name: string): string {
-  return name.replace(/^Pack (\d+)$/, '$1');
+  return name.replace(/^Pack (\d+)$/, 'P$1');
 }

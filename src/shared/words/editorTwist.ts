@@ -6,6 +6,8 @@ import { counted, fullTurns, turnsPhrase } from './counts';
 
 export type Tone = 'danger' | 'caution' | 'quiet';
 
+export const ALREADY_BALANCED = 'Already balanced';
+
 const endsFirst = ({ firstPickOver }: PackTwist, total: number | null): boolean =>
   total !== null && total < firstPickOver!;
 
@@ -26,12 +28,12 @@ export function twistStatus(twist: PackTwist, total: number | null): { tone: Ton
       };
     case 'builds':
       return endsFirst(twist, total)
-        ? { tone: 'quiet', text: `${gains}: the band ends before pick ${firstPickOver}, in time` }
+        ? { tone: 'quiet', text: `${gains}: the band ends before the limit` }
         : { tone: 'caution', text: `${gains}: over the limit at pick ${firstPickOver}` };
     case 'swivels':
       return { tone: 'quiet', text: 'On swivels: its twist runs off' };
     case 'balanced':
-      return { tone: 'quiet', text: 'Already balanced' };
+      return { tone: 'quiet', text: ALREADY_BALANCED };
   }
 }
 
