@@ -7,9 +7,10 @@ import { SceneLayers } from './SceneLayers';
 /** Long bands are cut into strips, because Android keeps a full-size bitmap for each Svg. */
 export const STRIP_PICKS = 16;
 
-/** In quarters of a point, so that whole strips meet on whole points, with no seam. */
+/** In whole points, or quarters for tiny rows, so that strips meet without a seam. */
 export function rowHeightOf(cell: number): number {
-  return Math.floor((cell * CELL.height * 4) / CELL.width) / 4;
+  const exact = (cell * CELL.height) / CELL.width;
+  return exact >= 5 ? Math.floor(exact) : Math.floor(exact * 4) / 4;
 }
 
 /** The card width at which so many picks fill a height. */

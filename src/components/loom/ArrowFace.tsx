@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 export type Detail = 'roomy' | 'compact' | 'least';
 
 const WORDS_HEIGHTS = { roomy: 74, compact: 18, least: 2 };
+const NARROW = 100;
 const WIDE = 200;
 
 interface Props {
@@ -26,7 +27,7 @@ interface Props {
 
 export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
   const { name, turn, changed, cards, holes, ink, width, height, detail } = props;
-  const size = Math.min(height - WORDS_HEIGHTS[detail], width * 0.5);
+  const size = Math.min(height - WORDS_HEIGHTS[detail], width * (width < NARROW ? 0.55 : 0.48));
   const arrow = <Icon name={turn === 'F' ? 'up' : 'down'} size={size} colour={ink} weight={3.4} />;
 
   if (detail === 'roomy') {
@@ -63,9 +64,10 @@ export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
           <Text preset="tag" colour={ink} numberOfLines={1}>
             {shortPackName(name)}
           </Text>
-          {height > 66 && (
-            <Text preset="cell" colour={ink}>
-              {turn}
+          {/* A word, never the letter: beside the holes, B would read as hole B. */}
+          {width >= NARROW && height > 66 && (
+            <Text preset="tag" colour={ink}>
+              {TURN_WORDS[turn]}
             </Text>
           )}
           {detail === 'compact' && (
@@ -77,7 +79,7 @@ export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
       </View>
       {detail === 'compact' && (
         <Text preset="small" colour={ink} numberOfLines={1}>
-          {runsOf(cards).replaceAll(' ', width < 80 ? '' : ' ')}
+          {runsOf(cards).replaceAll(' ', width < NARROW ? '' : ' ')}
         </Text>
       )}
     </>

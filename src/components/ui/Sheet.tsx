@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radius, space } from '@/shared/theme/tokens';
@@ -20,12 +20,15 @@ interface Props {
 export function Sheet({ title, action, hasFields, onCancel, children }: Props): ReactElement {
   const close = use(CloseContext);
   const { top, bottom } = useSafeAreaInsets();
+  // A browser ends the long press that opened a sheet with a click on whatever is now under it.
+  const touched = useRef(false);
   return (
     <>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={hasFields ? Keyboard.dismiss : close}
+        onPressIn={() => (touched.current = true)}
+        onPress={() => touched.current && (hasFields ? Keyboard.dismiss() : close())}
         style={[layout.fill, { minHeight: top + space.l }]}
       />
       <View style={[layout.phone, styles.sheet, { paddingBottom: bottom }]}>

@@ -70,7 +70,8 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
         </View>
         <Text preset="caption" colour={colours.quiet}>
           Swap B and D once after copying a chart from Tablet Weaving Draft Designer or Twisted
-          Threads. Hold a card’s number to drag it.
+          Threads. Tap a card’s pack to group the cards that turn together. Hold its number to drag
+          it.
         </Text>
       </View>
     </>

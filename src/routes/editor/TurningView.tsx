@@ -53,6 +53,10 @@ export function TurningView({ band, limit, pick, onPick }: Props): ReactElement 
     if (done && thenSelect !== undefined) onPick({ index: thenSelect });
   };
   const move = (from: number, to: number): void => edit((old) => movePick(old, from, to), to);
+  const add = (): void => {
+    const longer = dispatch(editDesign(band.id, addPick));
+    if (longer) onPick({ index: picksPerRepeat(longer) - 1 });
+  };
   const showPack = (packId: string): void =>
     setColumn({ index: design.packs.findIndex(({ id }) => id === packId) });
   const balanceAndShow = (packId: string): void => {
@@ -96,7 +100,7 @@ export function TurningView({ band, limit, pick, onPick }: Props): ReactElement 
         onDelete={() => edit((old) => deletePick(old, pick.index))}
         onMove={move}
       >
-        <Button icon="plus" title="Add pick" onPress={() => edit(addPick, picks)} />
+        <Button icon="plus" title="Add pick" onPress={add} />
       </OrderBar>
       <TwistFooter
         packs={design.packs}

@@ -28,5 +28,5 @@ export function creaseOf(hex: string): string {
 }
 
 export function sheenOf(hex: string): string {
-  return mixed(hex, 255, luminance(hex) > 0.5 ? 0.4 : 0.11);
+  return mixed(hex, 255, luminance(hex) > 0.5 ? 0.4 : 0.15);
 }
