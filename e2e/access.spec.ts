@@ -1,0 +1,69 @@
+import AxeBuilder from '@axe-core/playwright';
+import { goToPick, startSession } from '../src/shared/weaving/session';
+import { bandTurning, NOW, randomBand } from '../testing/bands';
+import { SMALL_PHONE } from '../testing/chromium';
+import { expect, test } from './app';
+
+const band = bandTurning('F'.repeat(20), 'FB'.repeat(10));
+band.warp.lengthCm = 100;
+const many = randomBand(1, { cards: 20, packs: 14, picks: 60 }, 'many');
+const contents = {
+  bands: [band, many],
+  sessions: [goToPick(startSession(band, NOW), 18), goToPick(startSession(many, NOW), 300)],
+};
+
+/** The taps that lead from each screen or sheet to the next. */
+const TOURS = {
+  tabs: [
+    [],
+    ['New band', 'Create'],
+    ['Cancel', 'Options for Test'],
+    ['Rename'],
+    ['Cancel', 'Weave'],
+    ['Settings'],
+  ],
+  threading: [['Test'], ['Card 1 pack'], ['Done', 'Edit colour'], ['Cancel', 'Card set-up']],
+  turning: [['Test', 'Turning'], ['Reverse Pack 1'], ['Balance'], ['Balance all packs instead']],
+  preview: [['Test', 'Preview'], ['Share'], [/^(Done|Cancel)$/, 'Warp slip']],
+  loom: [
+    ['Weave', 'Continue pick 18 of 500'],
+    ['Reverse Pack 1'],
+    ['Reverse now'],
+    ['Apply', 'Jump to pick', 'Go'],
+    ['Cancel', 'Start again'],
+    ['Start again'],
+    ['Go back', 'Continue pick 300'],
+  ],
+};
+
+for (const [name, tour] of Object.entries(TOURS)) {
+  test(`axe finds nothing serious in ${name}`, async ({ app, page }) => {
+    await app.openWith(contents);
+    for (const taps of tour) {
+      await app.tap(...taps);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+      const found = serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+      expect.soft(found, `after ${taps}`).toEqual([]);
+    }
+  });
+}
+
+test('the core job works on a small phone with text at twice the size', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await app.open();
+  await expect(app.text('Thread the cards')).toHaveCSS('font-size', '32px');
+  await app.createBand('A band with a long name, such as people really give them', 12);
+  await app.tap('Card 2 hole B', 'Card 2 pack', 'New pack', 'Done', 'Turning');
+  await app.tapTimes('Add pick', 19);
+  for (const name of ['Add pick', 'Pick 20, Pack 1', 'Reverse Pack 1', 'Balance Pack 2']) {
+    await expect(app.control(name)).toBeInViewport({ ratio: 0.95 });
+  }
+  await app.tap('Preview', 'Start weaving');
+  await app.jumpTo(17);
+  for (const name of ['Pick 17', 'Pack 2, forward', 'Reverse Pack 1', 'Back', 'Next']) {
+    await expect(app.find(name)).toBeInViewport({ ratio: 0.95 });
+  }
+});
