@@ -125,7 +125,7 @@ export function TurningView({ band, limit, pick, onPick }: Props): ReactElement 
               onShowPick={(number) => {
                 setSheet(null);
                 showPack(opened.id);
-                onPick({ index: number - 1 });
+                onPick({ index: number - 1, through: number + 2 });
               }}
               onBalance={() => balanceAndShow(opened.id)}
               onSwivels={(on) => edit((old) => setOnSwivels(old, opened.id, on))}
