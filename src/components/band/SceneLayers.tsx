@@ -4,7 +4,8 @@ import { floatsPath, sheenPath } from '@/shared/drawing/paths';
 import { CREASE_WIDTH, type Scene } from '@/shared/drawing/scene';
 import { creaseOf, sheenOf } from '@/shared/drawing/shades';
 
-// Narrower stitches are too small for a sheen to show.
+// Narrower stitches are too small for these to show, and there are many more of them to paint.
+const CREASES_FROM = 4.8;
 const SHEEN_FROM = 7;
 
 /** The inside of an Svg whose viewBox is the scene. `cell` is a card's width on the screen. */
@@ -16,7 +17,7 @@ export function SceneLayers({ scene, cell }: { scene: Scene; cell: number }): Re
           <Path
             d={floatsPath(floats)}
             fill={hex}
-            stroke={creaseOf(hex)}
+            stroke={cell >= CREASES_FROM ? creaseOf(hex) : undefined}
             strokeWidth={CREASE_WIDTH}
             strokeLinejoin="bevel"
           />

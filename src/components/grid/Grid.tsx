@@ -38,19 +38,19 @@ interface Props {
 export function Grid(props: Props): ReactElement {
   const { width, rows, columns, handles, headerHeight, renderLabel, renderCell, below } = props;
   const horizontal = handles.along === 'columns';
-  const [height, onLayout] = useHeight(useScreen().height * 0.4);
+  const [height, onLayout] = useHeight(useScreen().height * 0.35);
   const downScroller = useRef<ScrollViewInstance>(null);
   const acrossScroller = useRef<ScrollViewInstance>(null);
   const down = useScrollWindow(downScroller, {
     ...rows,
     size: TARGET,
     viewport: height,
-    overscan: 3,
+    overscan: 2,
   });
   const across = useScrollWindow(acrossScroller, {
     ...columns,
     viewport: width - TARGET,
-    overscan: 2,
+    overscan: 1,
     horizontal: true,
   });
   const strip = horizontal ? across : down;
@@ -84,7 +84,7 @@ export function Grid(props: Props): ReactElement {
       const index = itemShownAt(place, drag);
       return (
         <Handle
-          key={place}
+          key={strip.keyOf(place)}
           noun={handles.noun}
           index={index}
           place={place}
@@ -137,9 +137,9 @@ export function Grid(props: Props): ReactElement {
           >
             <View style={bodySize}>
               {down.mounted.map((row) => (
-                <View key={down.slotOf(row)} style={[styles.line, { top: row * TARGET, left }]}>
+                <View key={down.keyOf(row)} style={[styles.line, { top: row * TARGET, left }]}>
                   {across.mounted.map((column) => (
-                    <Fragment key={across.slotOf(column)}>
+                    <Fragment key={across.keyOf(column)}>
                       {horizontal
                         ? renderCell(row, itemShownAt(column, drag))
                         : renderCell(itemShownAt(row, drag), column)}

@@ -22,7 +22,7 @@ export function TurningWorkspace({ design, ...table }: Props): ReactElement {
   const beside = cards.length <= BESIDE_UP_TO.cards && packs.length <= BESIDE_UP_TO.packs;
   const drawing = beside
     ? { width: clamp(cards.length * 7 + space.xl, 112, screen.width * 0.44), height }
-    : { width: screen.width, height: clamp(height * 0.25, 32, 112) };
+    : { width: screen.width, height: clamp((screen.height - 400) / 4, 48, 104) };
   return (
     <View onLayout={onLayout} style={[styles.workspace, beside && styles.beside]}>
       <LiveBand cloth={clothOf(design)} pick={table.selected.index + 1} {...drawing} />

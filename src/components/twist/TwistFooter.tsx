@@ -40,7 +40,7 @@ export function TwistFooter(props: Props): ReactElement {
     count: packs.length,
     size,
     viewport,
-    overscan: 2,
+    overscan: 1,
     focus,
   });
 
@@ -86,7 +86,7 @@ export function TwistFooter(props: Props): ReactElement {
           const twist = packTwist(pack, limit);
           return (
             <TwistRow
-              key={list.slotOf(index)}
+              key={list.keyOf(index)}
               packId={pack.id}
               name={pack.name}
               hex={pack.displayHex}

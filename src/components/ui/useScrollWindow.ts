@@ -22,8 +22,8 @@ interface Options {
 
 export interface ScrollWindow {
   mounted: number[];
-  /** A key that an item entering the window takes over from one leaving it. */
-  slotOf: (index: number) => number;
+  /** Follows an item as it scrolls. After a jump the new items take over the old views instead. */
+  keyOf: (index: number) => number;
   size: number;
   count: number;
   viewport: number;
@@ -44,6 +44,12 @@ export function useScrollWindow(
   const inView = Math.ceil(viewport / size) + 1;
   const slots = Math.max(atLeast, inView + 2 * overscan);
   const first = clamp(firstInView - ((slots - inView) >> 1), 0, Math.max(0, count - slots));
+
+  const [keyed, setKeyed] = useState({ first, shift: 0 });
+  if (first !== keyed.first) {
+    const moved = first - keyed.first;
+    setKeyed({ first, shift: keyed.shift + (Math.abs(moved) > slots / 2 ? moved : 0) });
+  }
 
   const onOffset = useCallback(
     (offset: number) => {
@@ -76,7 +82,7 @@ export function useScrollWindow(
 
   return {
     mounted: range(first, Math.min(count, first + slots) - 1),
-    slotOf: (index) => index % slots,
+    keyOf: (index) => index - keyed.shift,
     size,
     count,
     viewport,
