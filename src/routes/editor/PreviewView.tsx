@@ -5,6 +5,7 @@ import { FlagBanner } from '@/components/twist/FlagBanner';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { layout, useHeight, useScreen } from '@/components/ui/layout';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { colours, space } from '@/shared/theme/tokens';
 import { range } from '@/shared/weaving/lists';
@@ -13,6 +14,7 @@ import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { Band, Pack } from '@/shared/weaving/types';
 import { useStack } from '../navigation';
 import { useOpenLoom } from '../weave/useOpenLoom';
+import { ShareSheet } from './ShareSheet';
 
 interface Props {
   band: Band;
@@ -26,6 +28,7 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
   const screen = useScreen();
   const [height, onLayout] = useHeight(screen.height - 300);
   const [tiled, setTiled] = useState(false);
+  const [sharing, setSharing] = useState(false);
   const repeats = tiled ? 3 : 1;
   const picks = picksPerRepeat(band.design);
   const backAfter = repeatsUntilCardsAreBack(band.design);
@@ -55,6 +58,7 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
           onPress={() => setTiled(!tiled)}
         />
         <View style={layout.row}>
+          <Button icon="share" title="Share" onPress={() => setSharing(true)} style={layout.fill} />
           <Button
             icon="slip"
             title="Warp slip"
@@ -64,6 +68,11 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
         </View>
         <Button kind="primary" title="Start weaving" onPress={openLoom} />
       </View>
+      {sharing && (
+        <Overlay onClose={() => setSharing(false)}>
+          <ShareSheet band={band} onDone={() => setSharing(false)} />
+        </Overlay>
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { colours } from '../theme/tokens';
 export interface Diagram {
   width: number;
   height: number;
-  /** SVG path data, y down. */
+  /** SVG path data, y down, in M, L, C and Z alone: the steps that a PDF has too. */
   shapes: { path: string; stroke: string; strokeWidth: number; fill?: string }[];
   /** Centred on x, with y as the baseline. */
   labels: { text: string; x: number; y: number; size: number }[];
@@ -21,7 +21,11 @@ const line = (path: string, strokeWidth = 1.5, stroke: string = colours.ink) => 
   strokeWidth,
 });
 const label = (text: string, x: number, y: number, size = 11) => ({ text, x, y, size });
-const hole = (x: number, y: number) => line(`M${x - 3} ${y}a3 3 0 1 0 6 0a3 3 0 1 0 -6 0`, 1.2);
+const hole = (x: number, y: number) =>
+  line(
+    `M${x - 3} ${y}C${x - 3} ${y - 4} ${x + 3} ${y - 4} ${x + 3} ${y}C${x + 3} ${y + 4} ${x - 3} ${y + 4} ${x - 3} ${y}`,
+    1.2,
+  );
 const THREAD = '#2F5D8A';
 
 /** A card from the weaver's left, and the two slants from above. */
@@ -30,18 +34,20 @@ export const CARD_SET_UP: Diagram = {
   height: 124,
   shapes: [
     {
-      ...line('M56 34h56q8 0 8 8v56q0 8 -8 8h-56q-8 0 -8 -8v-56q0 -8 8 -8z'),
+      ...line(
+        'M56 34L112 34C117 34 120 37 120 42L120 98C120 103 117 106 112 106L56 106C51 106 48 103 48 98L48 42C48 37 51 34 56 34Z',
+      ),
       fill: colours.white,
     },
     hole(58, 44),
     hole(110, 44),
     hole(110, 96),
     hole(58, 96),
-    line('M114 28Q84 12 54 28M62 18L54 28L67 29'),
+    line('M114 28C94 17 74 17 54 28M62 18L54 28L67 29'),
     line('M204 96L220 40', 5, colours.outline),
-    line('M204 30V58L220 78V106', 2, THREAD),
+    line('M204 30L204 58L220 78L220 106', 2, THREAD),
     line('M292 96L276 40', 5, colours.outline),
-    line('M292 30V58L276 78V106', 2, THREAD),
+    line('M292 30L292 58L276 78L276 106', 2, THREAD),
   ],
   labels: [
     label('Forward', 84, 13),
