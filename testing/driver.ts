@@ -82,7 +82,14 @@ export class Driver {
     await this.tap('Go');
   }
 
-  async stored() {
-    return contentsOf(await readDatabase(this.page));
+  /** Tries again if the file was caught in the middle of a write. */
+  async stored(tries = 20) {
+    try {
+      return await contentsOf(await readDatabase(this.page));
+    } catch (error) {
+      if (tries === 1) throw error;
+      await this.page.waitForTimeout(100);
+      return this.stored(tries - 1);
+    }
   }
 }

@@ -41,7 +41,7 @@ export const BandRow = memo(function BandRow({ bandId, onMenu }: Props): ReactEl
   });
   const open = async (): Promise<void> => {
     if (held.current) held.current = false;
-    else if (band ?? (await dispatch(loadBand(bandId)))) stack.navigate('Editor', { bandId });
+    else if (await dispatch(loadBand(bandId))) stack.navigate('Editor', { bandId });
   };
 
   const waiting = unreadable ? ['This band could not be read. Tap to try again.'] : [];

@@ -4,6 +4,7 @@ import { BandScroll } from '@/components/band/BandScroll';
 import { FlagBanner } from '@/components/twist/FlagBanner';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layout, useHeight, useScreen } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ import { clothOf, repeatsUntilCardsAreBack } from '@/shared/weaving/stitches';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { Band, Pack } from '@/shared/weaving/types';
 import { useStack } from '../navigation';
+import { useAppSelector } from '../storeHooks';
 import { useOpenLoom } from '../weave/useOpenLoom';
 import { ShareSheet } from './ShareSheet';
 
@@ -28,7 +30,9 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
   const screen = useScreen();
   const [height, onLayout] = useHeight(screen.height - 300);
   const [tiled, setTiled] = useState(false);
-  const [sharing, setSharing] = useState(false);
+  const [sheet, setSheet] = useState<'share' | 'overwrite' | null>(null);
+  const placeUnreadable = useAppSelector(({ library }) => library.unreadable[band.id] === 'weave');
+  const close = (): void => setSheet(null);
   const repeats = tiled ? 3 : 1;
   const picks = picksPerRepeat(band.design);
   const backAfter = repeatsUntilCardsAreBack(band.design);
@@ -58,7 +62,12 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
           onPress={() => setTiled(!tiled)}
         />
         <View style={layout.row}>
-          <Button icon="share" title="Share" onPress={() => setSharing(true)} style={layout.fill} />
+          <Button
+            icon="share"
+            title="Share"
+            onPress={() => setSheet('share')}
+            style={layout.fill}
+          />
           <Button
             icon="slip"
             title="Warp slip"
@@ -66,11 +75,27 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
             style={layout.fill}
           />
         </View>
-        <Button kind="primary" title="Start weaving" onPress={openLoom} />
+        <Button
+          kind="primary"
+          title="Start weaving"
+          onPress={placeUnreadable ? () => setSheet('overwrite') : openLoom}
+        />
       </View>
-      {sharing && (
-        <Overlay onClose={() => setSharing(false)}>
-          <ShareSheet band={band} onDone={() => setSharing(false)} />
+      {sheet && (
+        <Overlay onClose={close}>
+          {sheet === 'share' ? (
+            <ShareSheet band={band} onDone={close} />
+          ) : (
+            <ConfirmSheet
+              question="Start from pick 1?"
+              consequence="Your place in this weave could not be read. Starting again replaces it."
+              confirm="Start again"
+              onConfirm={() => {
+                close();
+                openLoom();
+              }}
+            />
+          )}
         </Overlay>
       )}
     </>

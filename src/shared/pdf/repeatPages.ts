@@ -1,11 +1,12 @@
 import { bandScene, CELL, CREASE_WIDTH, FLOAT_SIZE, type Scene } from '../drawing/scene';
 import { creaseOf } from '../drawing/shades';
+import { clamp } from '../weaving/lists';
 import { clothOf } from '../weaving/stitches';
 import { picksPerRepeat } from '../weaving/turns';
 import type { Design } from '../weaving/types';
 import { BOTTOM, LEFT, rgb, WIDTH, type Paper } from './Paper';
 
-const WIDEST_CARD = 9;
+const CARD_WIDTHS = { min: 6, max: 9 };
 const LABEL_WIDTH = 24;
 const GUTTER = 16;
 const TALLEST = 660;
@@ -26,7 +27,11 @@ function sceneOperators({ width, height, layers }: Scene): string {
 
 export function printRepeat(paper: Paper, design: Design): void {
   const picks = picksPerRepeat(design);
-  const card = Math.min(WIDEST_CARD, (WIDTH - LABEL_WIDTH) / design.cards.length);
+  const fitsPage = (TALLEST * CELL.width) / (picks * CELL.height);
+  const card = Math.min(
+    clamp(fitsPage, CARD_WIDTHS.min, CARD_WIDTHS.max),
+    (WIDTH - LABEL_WIDTH) / design.cards.length,
+  );
   const scale = card / CELL.width;
   const row = CELL.height * scale;
   const stripWidth = LABEL_WIDTH + design.cards.length * card + GUTTER;

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import type { Band, Design, WeaveHistory } from '../weaving/types';
+import type { Band, Design, Stretch, WeaveHistory } from '../weaving/types';
 
 const text = v.string();
 const amount = v.number();
+const time = v.pipe(text, v.isoTimestamp());
 const hex = v.pipe(text, v.regex(/^#[0-9A-F]{6}$/i));
 const turns = v.pipe(text, v.regex(/^[FB]+$/));
 const pick = v.pipe(amount, v.integer(), v.minValue(1));
@@ -44,9 +45,19 @@ export const bandSchema: v.GenericSchema<Band> = v.object({
     takeUpPct: amount,
     picksPerCm: amount,
   }),
-  createdAt: text,
-  updatedAt: text,
+  createdAt: time,
+  updatedAt: time,
 });
+
+function coverEveryCard(stretches: Stretch[]): boolean {
+  const cardIds = Object.keys(stretches.at(-1)?.packIdByCard ?? {});
+  return (
+    stretches[0]?.from === 1 &&
+    stretches.every(({ packs, packIdByCard }) =>
+      cardIds.every((card) => packs.some(({ id }) => id === packIdByCard[card])),
+    )
+  );
+}
 
 const onPack = { pick, packId: text, packName: text };
 
@@ -59,7 +70,7 @@ export const historySchema: v.GenericSchema<WeaveHistory> = v.object({
         packIdByCard: v.record(text, text),
       }),
     ),
-    v.nonEmpty(),
+    v.check(coverEveryCard),
   ),
   marks: v.array(
     v.variant('kind', [

@@ -3,7 +3,7 @@ import { newDesign } from '../weaving/newDesign';
 import type { Band, Design, WarpInput } from '../weaving/types';
 import { newWarp } from '../weaving/warp';
 import { newId } from './ids';
-import { bandChanged, bandDeleted, bandRead } from './librarySlice';
+import { bandChanged, bandDeleted, bandRead, needsReading } from './librarySlice';
 import type { Thunk } from './store';
 
 function putBand(changed: Omit<Band, 'updatedAt'>): Thunk {
@@ -22,12 +22,12 @@ function addBand(name: string, design: Design, warp: WarpInput): Thunk<string> {
   };
 }
 
-/** Reads a band and its weave, once. A band that cannot be read is marked and left as it is. */
+/** Reads a band and its weave, once. What cannot be read is marked, left, and tried again next time. */
 export function loadBand(id: string): Thunk<Promise<Band | undefined>> {
   return async (dispatch, getState, { repository }) => {
-    const { bands, summaries } = getState().library;
-    if (bands[id] || !summaries[id]) return bands[id];
-    const weaving = summaries[id].wovenAt !== null;
+    const { library } = getState();
+    if (!needsReading(library, id)) return library.bands[id];
+    const weaving = library.summaries[id].wovenAt !== null;
     const [band, session] = await Promise.all([
       repository.getBand(id).catch(() => null),
       weaving ? repository.getSession(id).catch(() => null) : null,

@@ -15,6 +15,10 @@ export function libraryOf(summaries: BandSummary[]): LibraryState {
   return { summaries: byId, bands: {}, sessions: {}, unreadable: {} };
 }
 
+export function needsReading({ summaries, bands, unreadable }: LibraryState, id: string): boolean {
+  return id in summaries && (!bands[id] || unreadable[id] === 'weave');
+}
+
 interface Reading {
   id: string;
   band?: Band;
@@ -28,8 +32,8 @@ export const librarySlice = createSlice({
   reducers: {
     bandRead(state, { payload: { id, band, session, unreadable } }: PayloadAction<Reading>) {
       // A slow read must not bring back a deleted band, or undo an edit made since.
-      if (!state.summaries[id] || state.bands[id]) return;
-      state.bands[id] = band;
+      if (!needsReading(state, id) || (state.bands[id] && !band)) return;
+      state.bands[id] ??= band;
       state.sessions[id] = session;
       state.unreadable[id] = unreadable;
     },

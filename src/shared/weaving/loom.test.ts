@@ -1,8 +1,10 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { bandTurning, NOW, randomBand, seeded } from '../../../testing/bands';
 import { randomEdit } from '../../../testing/randomEdits';
 import { SimpleLoom } from '../../../testing/simpleLoom';
 import { stitchRows } from '../../../testing/stitchRows';
+import { historySchema } from '../storage/schemas';
 import { alertCaption, pickByCard } from '../words/loomWords';
 import { balancePack } from './balance';
 import { attempt, Refusal } from './limits';
@@ -160,6 +162,7 @@ it('agrees with a card-by-card loom on every arrow, twist, top hole and row', ()
 
     for (let step = 0; step < 50; step++) {
       actions[random(actions.length)]();
+      expect(v.is(historySchema, session.history)).toBe(true);
       const packs = stepsOf(band, session).map(({ turn, twist, tops }) => ({
         turn,
         twist: twist + 0,

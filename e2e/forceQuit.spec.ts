@@ -1,0 +1,148 @@
+import { chromium, expect, test } from '@playwright/test';
+import { insertPick } from '../src/shared/weaving/pickEdits';
+import { startSession } from '../src/shared/weaving/session';
+import { bandTurning, LARGEST, NOW, randomBand, seeded } from '../testing/bands';
+import { launchOptions, PHONE } from '../testing/chromium';
+import { Driver } from '../testing/driver';
+import { watchStorage } from './watchStorage';
+
+const KILLS = Number(process.env.KILLS ?? 6);
+
+/** Runs in SQLite's worker. When told to, it hangs at a coming disk write, to be killed there. */
+function hangAtWrite() {
+  const channel = new BroadcastChannel('disk');
+  const { write } = FileSystemSyncAccessHandle.prototype;
+  let left = Infinity;
+  channel.onmessage = ({ data }) => channel.postMessage((left = data) && 'armed');
+  FileSystemSyncAccessHandle.prototype.write = function (...what) {
+    if (--left === 0) for (channel.postMessage('hung'); ;);
+    return write.apply(this, what);
+  };
+}
+
+async function launch(testInfo) {
+  const { baseURL } = testInfo.project.use;
+  const options = { ...launchOptions, viewport: PHONE };
+  const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), options);
+  const page = await context.newPage();
+  await page.route('**/worker-*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({ contentType: 'text/javascript', body: `(${hangAtWrite})();${script}` });
+  });
+  const storage = await watchStorage(page);
+  const devTools = await context.browser().newBrowserCDPSession();
+  return {
+    app: new Driver(page, baseURL),
+    storage,
+    /** Gives the kill itself, so that nothing comes between a tap and it. */
+    async aim() {
+      const { processInfo } = await devTools.send('SystemInfo.getProcessInfo');
+      const closed = new Promise((done) => context.on('close', done));
+      return async () => {
+        for (const { id } of processInfo) {
+          try {
+            process.kill(id, 'SIGKILL');
+          } catch (error) {
+            if (error.code !== 'ESRCH') throw error;
+          }
+        }
+        await closed;
+      };
+    },
+    close: () => context.close(),
+  };
+}
+
+async function afterKill(browser, testInfo) {
+  await browser.storage.settled();
+  const kill = await browser.aim();
+  await kill();
+  const reopened = await launch(testInfo);
+  await reopened.app.open();
+  return reopened;
+}
+
+test.describe.configure({ timeout: 120_000 + KILLS * 20_000 });
+
+// Playwright wants its fixtures destructured, and these tests start browsers of their own.
+/* eslint-disable no-empty-pattern */
+
+test('check 8: after a force-quit the weave continues at pick 12', async ({}, testInfo) => {
+  const first = await launch(testInfo);
+  await first.app.weave(bandTurning('FFFFBBBB', 'FFFBFFFF'));
+  await first.app.tapTimes('Next', 11);
+  const { app, close } = await afterKill(first, testInfo);
+  await app.tap('Weave', 'Continue pick 12');
+  for (const name of ['Pick 12', 'Pack 1, forward', 'Pack 2, back, changed']) {
+    await expect(app.find(name)).toBeVisible();
+  }
+  await close();
+});
+
+test('reversals, untwists and swivels are kept across a force-quit', async ({}, testInfo) => {
+  const first = await launch(testInfo);
+  await first.app.weave(bandTurning('F', 'F', 'F'));
+  await first.app.jumpTo(41);
+  await first.app.tap('Pack 1 twist', 'Reverse now', 'Apply', 'Pack 2 twist', 'I untwisted it');
+  await first.app.tap('Pack 3 twist', 'On swivels');
+  const { app, close } = await afterKill(first, testInfo);
+  await app.tap('Weave', 'Continue pick 41');
+  for (const name of ['Pack 1, back', 'Pack 2 twist, 0.25 turns', 'Pack 3 twist, 10.25 turns']) {
+    await expect(app.find(name)).toBeVisible();
+  }
+  await expect(app.control(/^Reverse /)).toHaveAccessibleName('Reverse Pack 1, Unwinding');
+  await close();
+});
+
+test(`${KILLS} kills at random moments lose at most the tap in flight`, async ({}, testInfo) => {
+  const random = seeded(KILLS);
+  const band = randomBand(1, { ...LARGEST, picks: 190 });
+  let browser = await launch(testInfo);
+  await browser.app.openWith({ bands: [band], sessions: [startSession(band, NOW)] });
+  let state = { design: band.design, pick: 1 };
+  const outcomes = { kept: 0, lost: 0 };
+
+  for (let round = 0; round < KILLS; round++) {
+    const { app, storage } = browser;
+    // Inserting at the top rewrites every pick's row, over several pages of the file.
+    const editing = random(3) > 0;
+    const tap = editing ? 'Insert pick' : 'Next';
+    const after = ({ design, pick }) =>
+      editing ? { design: insertPick(design, 0), pick } : { design, pick: pick + 1 };
+    await app.tap(band.name, ...(editing ? ['Turning'] : ['Preview', 'Start weaving']), tap);
+    await storage.settled();
+    state = after(state);
+
+    const kill = await browser.aim();
+    if (random(2) === 0) {
+      await app.tapTimes(tap, 1);
+      await new Promise((done) => setTimeout(done, random(30)));
+    } else {
+      await app.control(tap).evaluate(tapUntilHung, 1 + random(editing ? 30 : 14));
+    }
+    await kill();
+
+    browser = await launch(testInfo);
+    await browser.app.open();
+    const { bands, sessions } = await browser.app.stored();
+    const found = { design: bands[0].design, pick: sessions[0].currentPick };
+    expect([state, after(state)], `round ${round}`).toContainEqual(found);
+    outcomes[JSON.stringify(found) === JSON.stringify(state) ? 'lost' : 'kept']++;
+    state = found;
+  }
+  console.log(`The tap in flight was kept ${outcomes.kept} times and lost ${outcomes.lost} times.`);
+  await browser.close();
+});
+
+/** Runs in the page. Ends when the worker hangs, or when the save needed fewer writes than that. */
+function tapUntilHung(button, write) {
+  const channel = new BroadcastChannel('disk');
+  return new Promise((done) => {
+    channel.onmessage = ({ data }) => {
+      if (data === 'hung') return done();
+      button.click();
+      setInterval(() => window.storage.waiting === 0 && done(), 20);
+    };
+    channel.postMessage(write);
+  });
+}

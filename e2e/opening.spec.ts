@@ -1,0 +1,92 @@
+import { goToPick, startSession } from '../src/shared/weaving/session';
+import { bandTurning, NOW } from '../testing/bands';
+import { databaseOf, readDatabase, replaceDatabase } from '../testing/browserDatabase';
+import { Driver } from '../testing/driver';
+import { expect, test } from './app';
+
+const band = bandTurning('FFFF');
+const sessions = [goToPick(startSession(band, NOW), 12)];
+
+for (const [kind, file, cause] of [
+  ['will not open', async () => Buffer.alloc(8192, 'not a database'), 'could not be opened'],
+  [
+    'is newer',
+    () => databaseOf({ bands: [band], sql: 'PRAGMA user_version = 99' }),
+    'newer version',
+  ],
+]) {
+  test(`a database that ${kind} gets a clear screen and is left as it is`, async ({
+    app,
+    page,
+  }) => {
+    const bytes = await file();
+    await app.open();
+    await replaceDatabase(page, bytes);
+    await page.goto('/');
+    await app.tap('Retry');
+    await expect(app.text(cause)).toBeVisible();
+    expect((await readDatabase(page)).equals(bytes)).toBe(true);
+  });
+}
+
+test('a second tab is told why it cannot open, and Retry works once the first is closed', async ({
+  app,
+  context,
+}) => {
+  await app.openWith({ bands: [band] });
+  const second = new Driver(await context.newPage());
+  await second.page.goto('/');
+  await expect(second.text('open in another tab')).toBeVisible();
+  await app.page.close();
+  await expect(async () => {
+    if (await second.control('Retry').count()) await second.tap('Retry');
+    await expect(second.control('Test')).toBeVisible({ timeout: 2000 });
+  }).toPass();
+});
+
+test('one unreadable band leaves the others working, and can be deleted', async ({ app }) => {
+  const damaged = { ...band, id: 'damaged', name: 'Damaged' };
+  const sql = "UPDATE bands SET updated_at = 'never' WHERE id = 'damaged'";
+  await app.openWith({ bands: [band, damaged], sql });
+  await app.tap(/^Damaged, This band could not be read/, 'Test', 'Go back');
+  await app.tap('Options for Damaged', 'Delete', 'Delete');
+  await expect.poll(async () => (await app.stored()).bands).toEqual([band]);
+});
+
+test('an unreadable weave is replaced only after a question', async ({ app, page }) => {
+  await app.openWith({ bands: [band], sessions, sql: "UPDATE sessions SET history = '{}'" });
+  const before = await readDatabase(page);
+  await app.tap('Weave', /^Test, This weave could not be read/);
+  await app.tap('Bands', 'Test', 'Preview', 'Start weaving');
+  await expect(app.text('Your place in this weave could not be read')).toBeVisible();
+  expect((await readDatabase(page)).equals(before)).toBe(true);
+  await app.tap('Start again');
+  await expect(app.find('Pick 1')).toBeVisible();
+});
+
+test('a screen that fails to draw offers a way back, with the place kept', async ({ page }) => {
+  const app = new Driver(page);
+  await app.openWith({ bands: [band], sessions });
+  await app.tap('Weave');
+  await app.control('Continue pick 12').waitFor();
+  await page.evaluate(() => {
+    const real = Int16Array;
+    window.mend = () => (window.Int16Array = real);
+    window.Int16Array = undefined;
+  });
+  await app.tap('Continue pick 12');
+  await expect(app.text('This screen could not be drawn')).toBeVisible();
+  await page.evaluate(() => window.mend());
+  await app.tap('Back to Bands', 'Weave', 'Continue pick 12');
+  await expect(app.find('Pick 12')).toBeVisible();
+});
+
+test('the app asks for nothing but its own files', async ({ app, context, baseURL }) => {
+  const origins = new Set();
+  context.on('request', (request) => origins.add(new URL(request.url()).origin));
+  await app.edit(band, 'Preview');
+  await app.tap('Share', 'PDF');
+  await expect(app.control('PDF')).toHaveCount(0);
+  await app.tap('Start weaving', 'Next', 'Go back', 'Go back', 'Settings');
+  expect([...origins]).toEqual([baseURL]);
+});

@@ -1,0 +1,106 @@
+import { bandTurning, randomBand, seeded } from '../testing/bands';
+import { expect, test } from './app';
+import { watchStorage } from './watchStorage';
+
+const TAPS = Number(process.env.TAPS ?? 600);
+const ENTRIES = ['3', '12', '17', '40', '2,5', '', 'abc', 'Åse 🧶', '#aa33cc', '1.000'];
+
+/** Runs in the page. Picks a kind of control first, so that grid cells do not get all the taps. */
+async function tapSomething({ kindAt, oneAt, entry }) {
+  const front = document.querySelector('[aria-modal="true"]') ?? document.body;
+  const nameOf = (element) => element.getAttribute('aria-label') ?? element.textContent;
+  const controls = [
+    ...front.querySelectorAll('[role=button], [role=tab], [role=radio], [role=switch], input'),
+  ].filter(
+    (element) =>
+      element.offsetParent && !element.closest('[aria-hidden=true], [aria-disabled=true]'),
+  );
+  const kinds = Object.entries(
+    Object.groupBy(controls, (element) =>
+      nameOf(element)
+        .split(',')[0]
+        .replace(/\d+|hole \w/g, ''),
+    ),
+  );
+  // Leaving is rarer than the rest, or the walk would seldom get as far as the loom.
+  const weighted = kinds.flatMap((kind) =>
+    Array(
+      /^(Go back|Delete|Options)/.test(kind[0])
+        ? 1
+        : /^(Preview|Start weaving|Continue)/.test(kind[0])
+          ? 8
+          : 3,
+    ).fill(kind),
+  );
+  const [kind, alike] = weighted[kindAt % weighted.length];
+  const element = alike[oneAt % alike.length];
+  if (element.tagName === 'INPUT') {
+    Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set.call(element, entry);
+    element.dispatchEvent(new Event('input', { bubbles: true }));
+  } else {
+    element.click();
+  }
+  await new Promise(requestAnimationFrame);
+  return kind;
+}
+
+/** All that the app shows of each band: its threading, turning, warp slip and weave. */
+async function shown(app) {
+  const screens = [];
+  const note = async (controls) =>
+    screens.push(
+      await controls.evaluateAll((all) =>
+        all.map((one) => [one.ariaLabel ?? one.textContent, one.value]),
+      ),
+    );
+  await app.tap('Bands');
+  const rows = app.control(/, Edited /);
+  await rows.first().waitFor();
+  const count = Math.min(4, (await app.stored()).bands.length);
+  for (let row = 0; row < count; row++) {
+    await note(rows.nth(row));
+    await rows.nth(row).click();
+    await note(app.control(/^(Card \d+ |Colour )/));
+    await app.tap('Turning');
+    await note(app.control(/^(Pick [1-6], |.* twist, )/));
+    await app.tap('Preview', 'Warp slip');
+    await note(app.field(/./));
+    await app.tap('Go back', 'Start weaving');
+    await note(app.find(/^Pick \d| twist, |, on top /));
+    await app.tap('Go back', 'Go back');
+  }
+  return screens;
+}
+
+test(`a walk of ${TAPS} random taps ends with no error, and all that is shown is stored`, async ({
+  app,
+  page,
+}) => {
+  test.setTimeout(180_000 + TAPS * 200);
+  const random = seeded(TAPS);
+  const storage = await watchStorage(page);
+  const bands = [
+    bandTurning('F'.repeat(18), 'FB'.repeat(9)),
+    randomBand(1, { cards: 20, packs: 6, picks: 12 }, 'six'),
+  ];
+  await app.openWith({ bands });
+  const tapped = new Set();
+  for (let tap = 0; tap < TAPS; tap++) {
+    const entry = ENTRIES[random(ENTRIES.length)];
+    tapped.add(
+      await page.evaluate(tapSomething, { kindAt: random(1e6), oneAt: random(1e6), entry }),
+    );
+  }
+  console.log(`The walk tapped ${tapped.size} kinds of control.`);
+  expect(tapped.size).toBeGreaterThan(30);
+
+  while (await app.control(/^(Done|Cancel|Go back)$/).count()) {
+    await app.control(/^(Done|Cancel|Go back)$/).evaluate((element) => element.click());
+  }
+  await storage.settled();
+  const before = await shown(app);
+  await expect(app.text('Could not')).toHaveCount(0);
+  await storage.settled();
+  await app.open();
+  expect(await shown(app)).toEqual(before);
+});
