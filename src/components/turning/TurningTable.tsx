@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { colours, fonts, space, TARGET } from '@/shared/theme/tokens';
 import { clamp } from '@/shared/weaving/lists';
 import { runningTurns } from '@/shared/weaving/turns';
 import { isOverLimit, packTwist } from '@/shared/weaving/twist';
@@ -9,7 +9,6 @@ import { shortPackName, TURN_WORDS } from '@/shared/words/counts';
 import { Grid } from '../grid/Grid';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import type { Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
@@ -29,19 +28,20 @@ interface CellProps {
   onFlip: (pick: number, column: number) => void;
 }
 
+/** One bare view, as Balance redraws a screenful of them. The flip itself answers the tap. */
 const TurnCell = memo(function TurnCell(props: CellProps) {
   const { pick, column, packName, turn, over, width, onFlip } = props;
-  const word = TURN_WORDS[turn];
+  const word = TURN_WORDS[turn].toLowerCase();
   return (
-    <Tap
-      aria-label={`Pick ${pick + 1}, ${packName}, ${word.toLowerCase()}${over ? ', over the limit' : ''}`}
+    <NativeText
+      role="button"
+      aria-label={`Pick ${pick + 1}, ${packName}, ${word}${over ? ', over the limit' : ''}`}
+      allowFontScaling={false}
       onPress={() => onFlip(pick, column)}
-      style={[styles.cell, { width }, turn === 'B' && styles.back, over && styles.over]}
+      style={[styles.cell, turn === 'B' && styles.back, over && styles.over, { width }]}
     >
-      <Text preset="cell" style={over && styles.overText}>
-        {over ? `${turn} !` : turn}
-      </Text>
-    </Tap>
+      {over ? `${turn} !` : turn}
+    </NativeText>
   );
 });
 
@@ -123,16 +123,19 @@ export function TurningTable(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   cell: {
-    ...layout.centre,
     height: TARGET,
+    fontFamily: fonts.strong,
+    fontSize: 17,
+    lineHeight: TARGET - 2,
+    textAlign: 'center',
+    userSelect: 'none',
+    color: colours.ink,
     backgroundColor: colours.paper,
     borderWidth: 1,
     borderColor: colours.line,
-    borderRadius: radius.cell,
   },
   back: { backgroundColor: colours.backTurn },
-  over: { borderWidth: 2, borderColor: colours.danger },
-  overText: { color: colours.deepDanger },
+  over: { color: colours.deepDanger, borderColor: colours.danger },
   head: {
     ...layout.centre,
     flexDirection: 'row',
