@@ -45,7 +45,7 @@ export function Grid(props: Props): ReactElement {
     ...rows,
     size: TARGET,
     viewport: height,
-    overscan: 2,
+    overscan: 1,
   });
   const across = useScrollWindow(acrossScroller, {
     ...columns,

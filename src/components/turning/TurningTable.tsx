@@ -1,20 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
-import { colours, fonts, space, TARGET } from '@/shared/theme/tokens';
+import { colours, fonts, TARGET } from '@/shared/theme/tokens';
 import { clamp } from '@/shared/weaving/lists';
 import { runningTurns } from '@/shared/weaving/turns';
 import { isOverLimit, packTwist } from '@/shared/weaving/twist';
 import type { Pack, Turn } from '@/shared/weaving/types';
 import { shortPackName, TURN_WORDS } from '@/shared/words/counts';
 import { Grid } from '../grid/Grid';
-import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import type { Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
 
 const HEADER_HEIGHT = 32;
-const ROOM_FOR_WORDS = 96;
+const ROOM_FOR_NAME = 72;
 // A table this small costs less to keep whole than to window.
 const CELLS_ALWAYS_MOUNTED = 48;
 
@@ -53,11 +52,11 @@ interface HeadProps {
 }
 
 const PackHead = memo(function PackHead({ name, hex, flagged, width }: HeadProps) {
+  const shown = width < ROOM_FOR_NAME ? shortPackName(name) : name;
   return (
     <View style={[styles.head, { width, borderColor: hex }]}>
-      {flagged && <Icon name="reverse" size={14} colour={colours.danger} weight={2.6} />}
-      <Text preset="tag" colour={hex} numberOfLines={1} style={styles.name}>
-        {width < ROOM_FOR_WORDS - space.xl ? shortPackName(name) : name}
+      <Text preset="tag" colour={flagged ? colours.danger : hex} numberOfLines={1}>
+        {flagged ? `! ${shown}` : shown}
       </Text>
     </View>
   );
@@ -78,7 +77,7 @@ interface Props {
 export function TurningTable(props: Props): ReactElement {
   const { packs, limit, width, selected, column, addedFrom, onSelect, onMove } = props;
   const onFlip = useStableCallback(props.onFlip);
-  const size = clamp(Math.floor((width - TARGET) / packs.length), TARGET + 4, 160);
+  const size = clamp(Math.floor((width - TARGET) / packs.length), TARGET + 8, 160);
   const running = packs.map(runningTurns);
   return (
     <Grid
@@ -138,11 +137,8 @@ const styles = StyleSheet.create({
   over: { color: colours.deepDanger, borderColor: colours.danger },
   head: {
     ...layout.centre,
-    flexDirection: 'row',
-    gap: 2,
     height: HEADER_HEIGHT - 2,
     paddingHorizontal: 2,
     borderBottomWidth: 3,
   },
-  name: { flexShrink: 1 },
 });

@@ -20,9 +20,11 @@ export function TurningWorkspace({ design, ...table }: Props): ReactElement {
   const screen = useScreen();
   const [height, onLayout] = useHeight(screen.height * 0.5);
   const beside = cards.length <= BESIDE_UP_TO.cards && packs.length <= BESIDE_UP_TO.packs;
+  // The widest bands have the smallest stitches, so they get less height and no more to draw.
+  const tallest = cards.length > 60 ? 60 : 104;
   const drawing = beside
     ? { width: clamp(cards.length * 7 + space.xl, 112, screen.width * 0.44), height }
-    : { width: screen.width, height: clamp((screen.height - 400) / 4, 48, 104) };
+    : { width: screen.width, height: clamp((screen.height - 400) / 4, 48, tallest) };
   return (
     <View onLayout={onLayout} style={[styles.workspace, beside && styles.beside]}>
       <LiveBand cloth={clothOf(design)} pick={table.selected.index + 1} {...drawing} />
