@@ -56,7 +56,7 @@ async function shown(app) {
   await app.tap('Bands');
   const rows = app.control(/, Edited /);
   await rows.first().waitFor();
-  const count = Math.min(4, (await app.stored()).bands.length);
+  const count = Math.min(5, (await app.stored()).bands.length);
   for (let row = 0; row < count; row++) {
     await note(rows.nth(row));
     await rows.nth(row).click();
@@ -97,6 +97,10 @@ test(`a walk of ${TAPS} random taps ends with no error, and all that is shown is
   while (await app.control(/^(Done|Cancel|Go back)$/).count()) {
     await app.control(/^(Done|Cancel|Go back)$/).evaluate((element) => element.click());
   }
+  // The walk may have deleted every band, which would leave nothing to compare.
+  await app.tap('Bands');
+  await app.createBand('Last', 3);
+  await app.tap('Go back');
   await storage.settled();
   const before = await shown(app);
   await expect(app.text('Could not')).toHaveCount(0);

@@ -6,9 +6,10 @@ import type { Cloth } from '@/shared/weaving/stitches';
 import { counted } from '@/shared/words/counts';
 import { layout } from '../ui/layout';
 import { useScrollWindow } from '../ui/useScrollWindow';
-import { cellFilling, rowHeightOf, Strip, STRIP_PICKS } from './Strip';
+import { cellFilling, rowHeightOf, Strip, stripAt } from './Strip';
 import { Tick, TICK_WIDTH } from './Tick';
 
+const STRIP_PICKS = 16;
 const CELL_SIZES = { min: 5, max: 28 };
 
 interface Props {
@@ -60,16 +61,10 @@ export function BandScroll({ cloth, picks, width, height, ticks }: Props): React
           style={{ width: cards * cell, height: picks * row }}
         >
           {strips.map((strip) => {
-            const last = Math.min(picks, (strip + 1) * STRIP_PICKS);
+            const span = stripAt(strip, STRIP_PICKS, picks);
             return (
-              <View key={strip} style={[styles.strip, { top: (picks - last) * row }]}>
-                <Strip
-                  cloth={cloth}
-                  first={strip * STRIP_PICKS + 1}
-                  last={last}
-                  continues={last < picks}
-                  cell={cell}
-                />
+              <View key={strip} style={[styles.strip, { top: (picks - span.last) * row }]}>
+                <Strip cloth={cloth} cell={cell} {...span} />
               </View>
             );
           })}

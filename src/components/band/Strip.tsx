@@ -5,7 +5,10 @@ import type { Cloth } from '@/shared/weaving/stitches';
 import { SceneLayers } from './SceneLayers';
 
 /** Long bands are cut into strips, because Android keeps a full-size bitmap for each Svg. */
-export const STRIP_PICKS = 16;
+export function stripAt(index: number, picks: number, end: number): Omit<Props, 'cloth' | 'cell'> {
+  const last = Math.min(end, (index + 1) * picks);
+  return { first: index * picks + 1, last, continues: last < end };
+}
 
 /** In whole points, or quarters for tiny rows, so that strips meet without a seam. */
 export function rowHeightOf(cell: number): number {

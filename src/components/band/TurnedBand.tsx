@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { range } from '@/shared/weaving/lists';
 import type { Cloth } from '@/shared/weaving/stitches';
-import { rowHeightOf, Strip } from './Strip';
+import { rowHeightOf, Strip, stripAt } from './Strip';
 import { Tick } from './Tick';
 
 // Short strips, since Next redraws only the newest one.
@@ -34,20 +34,11 @@ export function TurnedBand({ cloth, newest, rows, cell, name, pointAt }: Props):
         aria-label={name}
         style={[styles.turned, { width: cloth.cards.length * cell, height: shown * row }]}
       >
-        {strips.map((strip) => {
-          const last = Math.min(newest, (strip + 1) * PICKS_A_STRIP);
-          return (
-            <View key={strip}>
-              <Strip
-                cloth={cloth}
-                first={strip * PICKS_A_STRIP + 1}
-                last={last}
-                continues={last < newest}
-                cell={cell}
-              />
-            </View>
-          );
-        })}
+        {strips.map((strip) => (
+          <View key={strip}>
+            <Strip cloth={cloth} cell={cell} {...stripAt(strip, PICKS_A_STRIP, newest)} />
+          </View>
+        ))}
       </View>
       <Tick y={(shown - newest + pointAt - 0.5) * row} />
     </View>

@@ -15,12 +15,15 @@ export function PickHeading({ pick, total, picksPerRepeat }: Props): ReactElemen
   const { repeat, position } = placeInRepeat(pick, picksPerRepeat);
   return (
     <View style={styles.heading}>
-      <Text role="heading" preset="hero" style={pick > 9999 && styles.long}>
+      {/* Side by side, not nested: on a phone the smaller line height would clip the number. */}
+      <View role="heading" accessible aria-label={`Pick ${pick}`} style={styles.pick}>
         <Text preset="heading" colour={colours.quiet}>
           {'Pick '}
         </Text>
-        {pick}
-      </Text>
+        <Text preset="hero" style={pick > 9999 && styles.long}>
+          {pick}
+        </Text>
+      </View>
       <View style={styles.place}>
         {total !== null && (
           <Text preset="cell" colour={colours.quiet}>
@@ -40,6 +43,7 @@ export function PickHeading({ pick, total, picksPerRepeat }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   heading: { ...layout.row, height: 60, paddingHorizontal: space.l },
+  pick: { flexDirection: 'row', alignItems: 'baseline' },
   long: { fontSize: 34 },
   place: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
   repeat: { flex: 1, alignItems: 'flex-end' },

@@ -21,7 +21,7 @@ export function Note({ headline, detail, caution, onDismiss, children }: Props):
   return (
     <View style={[styles.note, caution && styles.caution]}>
       <View style={styles.top}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+        <ScrollView tabIndex={0} style={layout.fill} contentContainerStyle={styles.words}>
           <View role="status">
             <Text preset="cell">{headline}</Text>
             {!!detail && <Text preset="caption">{detail}</Text>}

@@ -4,7 +4,7 @@ import { display } from '@/shared/platform/display';
 import { colours, radius, space } from '@/shared/theme/tokens';
 
 /** The app keeps a phone's width in a wider window. */
-export const PHONE_WIDTH = 440;
+const PHONE_WIDTH = 440;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

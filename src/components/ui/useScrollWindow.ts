@@ -40,6 +40,7 @@ export function useScrollWindow(
   { count, size, viewport, overscan, atLeast = 0, horizontal, focus }: Options,
 ): ScrollWindow {
   const scrolled = useRef(0);
+  const contentLength = useRef(0);
   const [firstInView, setFirstInView] = useState(0);
   const inView = Math.ceil(viewport / size) + 1;
   const slots = Math.max(atLeast, inView + 2 * overscan);
@@ -91,7 +92,11 @@ export function useScrollWindow(
     scrollProps: {
       onScroll: ({ nativeEvent }) => onOffset(nativeEvent.contentOffset[horizontal ? 'x' : 'y']),
       // A phone clamps a scroll that is sent before the content has grown, so it is sent again.
-      onContentSizeChange: () => bringIntoView(true),
+      onContentSizeChange(width, height) {
+        const length = horizontal ? width : height;
+        if (length !== contentLength.current) bringIntoView(true);
+        contentLength.current = length;
+      },
       scrollEventThrottle: 16,
     },
   };

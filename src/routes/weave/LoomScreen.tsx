@@ -12,12 +12,14 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useStableCallback } from '@/components/ui/useStableCallback';
 import { changeWeave, finishWeave, type WeaveChange } from '@/shared/store/weaveActions';
 import { loomOf, stepsAt } from '@/shared/weaving/loom';
 import { goToPick, startSession, weaveAnotherRepeat } from '@/shared/weaving/session';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { WeaveSession } from '@/shared/weaving/types';
+import { pickByCard } from '@/shared/words/loomWords';
 import type { ScreenProps } from '../navigation';
 import { useAppDispatch, useAppSelector, useBand } from '../storeHooks';
 import { JumpSheet } from './JumpSheet';
@@ -43,6 +45,7 @@ function Weaving(props: ScreenProps<'Loom'> & { session: WeaveSession }): ReactE
   const loom = useMemo(() => loomOf(band.design, history), [band.design, history]);
   const steps = stepsAt(loom, currentPick, limit, totalPicks);
   const opened = steps.find(({ pack }) => typeof sheet === 'object' && pack.id === sheet?.packId);
+  useAnnouncement(`Pick ${currentPick}. ${pickByCard(steps)}`);
 
   const close = (): void => setSheet(null);
   const openPack = useStableCallback((packId: string) => setSheet({ packId }));

@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 import { PixelRatio, Platform } from 'react-native';
 import Share from 'react-native-share';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   type: string;
   base64: string;

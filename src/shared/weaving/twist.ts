@@ -4,7 +4,7 @@ import type { Pack } from './types';
 
 export const QUARTERS_PER_TURN = 4;
 
-export type TwistState = 'reverse' | 'peaks' | 'builds' | 'balanced' | 'swivels';
+type TwistState = 'reverse' | 'peaks' | 'builds' | 'balanced' | 'swivels';
 
 /** A pack's twist over one repeat, in quarter turns, with forward positive. */
 export interface PackTwist {

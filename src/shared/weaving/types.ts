@@ -63,11 +63,11 @@ interface MarkOnPack {
   packName: string;
 }
 
-export interface Reversal extends MarkOnPack {
+interface Reversal extends MarkOnPack {
   kind: 'reversal';
 }
 
-export interface Untwist extends MarkOnPack {
+interface Untwist extends MarkOnPack {
   kind: 'untwist';
   /** Each card's turn count when its threads were combed out. */
   zeroByCard: Record<string, number>;
