@@ -7,7 +7,6 @@ import { fullTurns, turnsPhrase } from '@/shared/words/counts';
 import { twistName } from '@/shared/words/editorTwist';
 import { arrowName } from '@/shared/words/loomWords';
 import { TONE_INKS, TONE_WASHES } from '../twist/tones';
-import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -27,6 +26,7 @@ export function PackArrow({ step, width, height, detail, onOpen }: Props): React
   const { pack, turn, changed, cards, tops, twist, alert } = step;
   const holes = tops.length === 1 ? `${tops[0].far} ${tops[0].near}` : 'mixed';
   const tone = isFlagged(alert) ? 'danger' : alert ? 'caution' : 'quiet';
+  const amount = detail === 'roomy' ? `Twist ${turnsPhrase(twist)}` : fullTurns(twist);
   const twistHeight = TWIST_HEIGHTS[detail];
 
   return (
@@ -65,9 +65,8 @@ export function PackArrow({ step, width, height, detail, onOpen }: Props): React
             { backgroundColor: tone === 'danger' ? colours.danger : TONE_WASHES[tone] },
           ]}
         >
-          {tone === 'danger' && <Icon name="reverse" size={11} colour={colours.white} weight={3} />}
           <Text preset="tag" colour={tone === 'danger' ? colours.white : TONE_INKS[tone]}>
-            {detail === 'roomy' ? `Twist ${turnsPhrase(twist)} ›` : fullTurns(twist)}
+            {tone === 'danger' ? `${amount} !` : amount}
           </Text>
         </View>
       </Tap>
@@ -76,8 +75,8 @@ export function PackArrow({ step, width, height, detail, onOpen }: Props): React
 }
 
 const styles = StyleSheet.create({
-  tile: { borderWidth: 1.5, borderRadius: radius.control, overflow: 'hidden' },
+  tile: { borderWidth: 2, borderRadius: radius.cell },
   face: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', paddingHorizontal: 1 },
   cover: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
-  twist: { ...layout.centre, flexDirection: 'row', gap: 2 },
+  twist: layout.centre,
 });

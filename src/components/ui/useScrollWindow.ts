@@ -34,6 +34,17 @@ export interface ScrollWindow {
   >;
 }
 
+/** The offset nearest to the current one that has the focus in view, or at least its start. */
+function offsetShowing(
+  { index, through = index }: Focus,
+  current: number,
+  { count, size, viewport }: Pick<Options, 'count' | 'size' | 'viewport'>,
+): number {
+  const start = Math.min(index, count - 1) * size;
+  const end = Math.min(through + 1, count) * size;
+  return Math.min(start, Math.max(current, end - viewport));
+}
+
 /** Says which of many equal items to mount, so that cost follows the screen and not the band. */
 export function useScrollWindow(
   scrollerRef: RefObject<ScrollViewInstance | null>,
@@ -41,7 +52,9 @@ export function useScrollWindow(
 ): ScrollWindow {
   const scrolled = useRef(0);
   const contentLength = useRef(0);
-  const [firstInView, setFirstInView] = useState(0);
+  const [firstInView, setFirstInView] = useState(() =>
+    focus ? Math.floor(offsetShowing(focus, 0, { count, size, viewport }) / size) : 0,
+  );
   const inView = Math.ceil(viewport / size) + 1;
   const slots = Math.max(atLeast, inView + 2 * overscan);
   const first = clamp(firstInView - ((slots - inView) >> 1), 0, Math.max(0, count - slots));
@@ -72,9 +85,7 @@ export function useScrollWindow(
   const bringIntoView = useCallback(
     (again: boolean) => {
       if (!focus) return;
-      const start = Math.min(focus.index, count - 1) * size;
-      const end = Math.min((focus.through ?? focus.index) + 1, count) * size;
-      const offset = Math.min(start, Math.max(scrolled.current, end - viewport));
+      const offset = offsetShowing(focus, scrolled.current, { count, size, viewport });
       if (again || offset !== scrolled.current) scrollTo(offset);
     },
     [focus, count, size, viewport, scrollTo],
