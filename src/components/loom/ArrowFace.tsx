@@ -62,7 +62,7 @@ export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
         {arrow}
         <View style={styles.beside}>
           <Text preset="tag" colour={ink} numberOfLines={1}>
-            {shortPackName(name)}
+            {shortPackName(name, detail === 'least' ? '' : 'P')}
           </Text>
           {/* A word, never the letter: beside the holes, B would read as hole B. */}
           {width >= NARROW && height > 66 && (

@@ -13,6 +13,8 @@ import type { Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
 
 const HEADER_HEIGHT = 32;
+// The half column says that there are more to the right.
+const COLUMNS_IN_VIEW = 6.5;
 const ROOM_FOR_NAME = 72;
 // A table this small costs less to keep whole than to window.
 const CELLS_ALWAYS_MOUNTED = 48;
@@ -77,7 +79,11 @@ interface Props {
 export function TurningTable(props: Props): ReactElement {
   const { packs, limit, width, selected, column, addedFrom, onSelect, onMove } = props;
   const onFlip = useStableCallback(props.onFlip);
-  const size = clamp(Math.floor((width - TARGET) / packs.length), TARGET + 8, 160);
+  const size = clamp(
+    Math.floor((width - TARGET) / Math.min(packs.length, COLUMNS_IN_VIEW)),
+    TARGET,
+    160,
+  );
   const running = packs.map(runningTurns);
   return (
     <Grid

@@ -37,6 +37,6 @@ export function colourName({ label }: Colour, number: number): string {
 }
 
 /** For narrow cells: "Pack 12" is P12, and a pack with a name of its own keeps it. */
-export function shortPackName(name: string): string {
-  return name.replace(/^Pack (\d+)$/, 'P$1');
+export function shortPackName(name: string, prefix = 'P'): string {
+  return name.replace(/^Pack (\d+)$/, `${prefix}$1`);
 }
