@@ -9,6 +9,8 @@ export function nodeDatabase(file = ':memory:') {
     execAsync: async (sql) => sqlite.exec(sql),
     runAsync: async (sql, parameters) => sqlite.prepare(sql).run(...parameters),
     getAllAsync: async (sql, parameters) => sqlite.prepare(sql).all(...parameters),
+    // Stays open, or a database in memory would be gone when the repository reconnects.
+    closeAsync: async () => {},
     async withTransactionAsync(task) {
       try {
         await database.execAsync('BEGIN');
@@ -27,5 +29,5 @@ export function openNodeRepository(database = nodeDatabase()) {
   const values = new Map();
   const get = (key) => values.get(key);
   const set = (key, value) => values.set(key, value);
-  return openSqliteRepository(database, { getString: get, getNumber: get, set });
+  return openSqliteRepository(async () => database, { getString: get, getNumber: get, set });
 }

@@ -4,12 +4,7 @@ import type { Repository } from '../storage/repository';
 import { openSqliteRepository } from '../storage/sqliteRepository';
 
 export async function openRepository(): Promise<Repository> {
-  const database = await openDatabaseAsync('bands.db');
-  try {
-    return await openSqliteRepository(database, createMMKV({ id: 'settings' }));
-  } catch (error) {
-    // So that Retry starts from a fresh connection.
-    await database.closeAsync();
-    throw error;
-  }
+  // Without the option, expo-sqlite would hand back a failed connection that could not close.
+  const connect = () => openDatabaseAsync('bands.db', { useNewConnection: true });
+  return openSqliteRepository(connect, createMMKV({ id: 'settings' }));
 }

@@ -6,4 +6,5 @@ export interface Database {
   runAsync(sql: string, parameters: Parameters): Promise<unknown>;
   getAllAsync<Row>(sql: string, parameters: Parameters): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
+  closeAsync(): Promise<void>;
 }

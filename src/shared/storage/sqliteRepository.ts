@@ -1,20 +1,19 @@
-import pLimit from 'p-limit';
 import type { Band, WeaveSession } from '../weaving/types';
 import { readBand, writeBand } from './bandRows';
+import { connectionQueue } from './connectionQueue';
 import type { Database } from './database';
-import { prepareDatabase } from './migrations';
 import type { BandSummary, Repository } from './repository';
 import { readSession, writeSession } from './sessionRows';
 import { readSettings, writeSettings, type KeyValues } from './settings';
 
 export async function openSqliteRepository(
-  database: Database,
+  connect: () => Promise<Database>,
   values: KeyValues,
 ): Promise<Repository> {
-  await prepareDatabase(database);
+  const inTurn = connectionQueue(connect);
+  // Connects now, so that a database that will not open is known at once.
+  await inTurn(async () => undefined);
 
-  // Reads queue too: on one connection, overlapping transactions roll each other back.
-  const inTurn = pLimit(1);
   // What the database holds, so that a save can skip the parts that an edit left alone.
   const bands = new Map<string, Band>();
   const sessions = new Map<string, WeaveSession>();
@@ -22,20 +21,20 @@ export async function openSqliteRepository(
   const remembering = <T>(
     known: Map<string, T>,
     id: string,
-    task: (old?: T) => Promise<T | null>,
+    task: (database: Database, old?: T) => Promise<T | null>,
   ) =>
-    inTurn(async () => {
+    inTurn(async (database) => {
       const old = known.get(id);
       // Forgotten meanwhile: after a failure the next save writes everything.
       known.delete(id);
-      const now = await task(old);
+      const now = await task(database, old);
       if (now) known.set(id, now);
       return now;
     });
 
   return {
     listBands: () =>
-      inTurn(async () => {
+      inTurn(async (database) => {
         // As one JSON value, which crosses from the database's thread faster than a row a band.
         const [{ list }] = await database.getAllAsync<{ list: string }>(
           `SELECT json_group_array(json_object('id', id, 'name', name,
@@ -45,28 +44,29 @@ export async function openSqliteRepository(
         );
         return JSON.parse(list) as BandSummary[];
       }),
-    getBand: (id) => remembering(bands, id, () => readBand(database, id)),
+    getBand: (id) => remembering(bands, id, (database) => readBand(database, id)),
     async saveBand(band) {
-      await remembering(bands, band.id, async (stored) => {
+      await remembering(bands, band.id, async (database, stored) => {
         await database.withTransactionAsync(() => writeBand(database, band, stored));
         return band;
       });
     },
     deleteBand: (id) =>
-      inTurn(async () => {
+      inTurn(async (database) => {
         bands.delete(id);
         sessions.delete(id);
         await database.runAsync('DELETE FROM bands WHERE id = ?', [id]);
       }),
-    getSession: (bandId) => remembering(sessions, bandId, () => readSession(database, bandId)),
+    getSession: (bandId) =>
+      remembering(sessions, bandId, (database) => readSession(database, bandId)),
     async saveSession(session) {
-      await remembering(sessions, session.bandId, async (stored) => {
+      await remembering(sessions, session.bandId, async (database, stored) => {
         await writeSession(database, session, stored);
         return session;
       });
     },
     deleteSession: (bandId) =>
-      inTurn(async () => {
+      inTurn(async (database) => {
         sessions.delete(bandId);
         await database.runAsync('DELETE FROM sessions WHERE band_id = ?', [bandId]);
       }),
