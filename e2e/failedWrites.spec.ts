@@ -29,7 +29,7 @@ const taps =
   (app) =>
     app.tap(...names);
 
-/** For each kind of write: making it, and seeing it from the Bands tab. */
+/** For each kind of write: making it, seeing it from the Bands tab, and any other start. */
 const WRITES = {
   'a new band': [(app) => app.createBand('New', 4), sees([], 'New')],
   'an edit': [taps('Test', 'Card 1 slant'), sees(['Test'], 'Card 1 slant, Z')],
@@ -37,7 +37,17 @@ const WRITES = {
   'a duplicate': [taps('Options for Test', 'Duplicate'), sees([], 'Test copy')],
   'a deletion': [taps('Options for Test', 'Delete', 'Delete'), sees([], 'No bands yet')],
   'the warp slip': [types(TO_SLIP, 'Loom waste', '70'), holds(TO_SLIP, 'Loom waste', '70')],
-  'a step': [taps(...TO_LOOM, 'Back'), sees(TO_LOOM, 'Pick 19')],
+  'a new weave': [
+    taps('Test', 'Preview', 'Start weaving'),
+    sees(['Weave'], 'Continue pick 1 of 20'),
+    { bands: [band], sessions: [] },
+  ],
+  Next: [
+    taps(...TO_LOOM, 'Next'),
+    sees(TO_LOOM, 'Pick 2'),
+    { bands: [band], sessions: [startSession(band, NOW)] },
+  ],
+  Back: [taps(...TO_LOOM, 'Back'), sees(TO_LOOM, 'Pick 19')],
   'a reversal': [
     taps(...TO_LOOM, 'Pack 1 twist', 'Reverse now', 'Apply'),
     sees(TO_LOOM, 'Pack 1, back'),
@@ -51,10 +61,10 @@ async function backToBands(app) {
   await app.tap('Bands');
 }
 
-for (const [kind, [write, see]] of Object.entries(WRITES)) {
+for (const [kind, [write, see, start = contents]] of Object.entries(WRITES)) {
   test(`${kind} that fails to save is kept until Retry saves it`, async ({ app, page }) => {
     const storage = await watchStorage(page);
-    await app.openWith(contents);
+    await app.openWith(start);
     await storage.setFailing(true);
     await write(app);
     await expect(app.text('Could not save')).toBeVisible();
@@ -62,7 +72,7 @@ for (const [kind, [write, see]] of Object.entries(WRITES)) {
     await see(app);
     await app.tap('Retry');
     await expect(app.text('Could not save')).toBeVisible();
-    expect(await app.stored()).toEqual(contents);
+    expect(await app.stored()).toEqual(start);
 
     await storage.setFailing(false);
     await app.tap('Retry');

@@ -2,6 +2,7 @@ import { chromium, expect, test } from '@playwright/test';
 import { insertPick } from '../src/shared/weaving/pickEdits';
 import { startSession } from '../src/shared/weaving/session';
 import { bandTurning, LARGEST, NOW, randomBand, seeded } from '../testing/bands';
+import { readDatabase } from '../testing/browserDatabase';
 import { launchOptions, PHONE } from '../testing/chromium';
 import { Driver } from '../testing/driver';
 import { watchStorage } from './watchStorage';
@@ -12,10 +13,19 @@ const KILLS = Number(process.env.KILLS ?? 6);
 function hangAtWrite() {
   const channel = new BroadcastChannel('disk');
   const { write } = FileSystemSyncAccessHandle.prototype;
-  let left = Infinity;
-  channel.onmessage = ({ data }) => channel.postMessage((left = data) && 'armed');
+  let aim = null;
+  const nameOf = (handle) => {
+    const header = new Uint8Array(512);
+    handle.read(header, { at: 0 });
+    return new TextDecoder().decode(header).split('\0')[0];
+  };
+  channel.onmessage = ({ data }) => {
+    aim = data;
+    channel.postMessage('armed');
+  };
   FileSystemSyncAccessHandle.prototype.write = function (...what) {
-    if (--left === 0) for (channel.postMessage('hung'); ;);
+    const counts = aim && (!aim.file || nameOf(this).endsWith(aim.file));
+    if (counts && --aim.write === 0) for (channel.postMessage('hung'); ;);
     return write.apply(this, what);
   };
 }
@@ -94,6 +104,28 @@ test('reversals, untwists and swivels are kept across a force-quit', async ({}, 
   await close();
 });
 
+test('a save killed with the file half written is rolled back', async ({}, testInfo) => {
+  const band = randomBand(1, { ...LARGEST, picks: 190 });
+  const first = await launch(testInfo);
+  await first.app.edit(band, 'Turning');
+  const before = await readDatabase(first.app.page);
+  const kill = await first.aim();
+  await first.app.control('Insert pick').evaluate(tapUntilHung, { write: 4, file: 'bands.db' });
+  await kill();
+
+  const { app, close } = await launch(testInfo);
+  // Looked at before the app runs, to be sure that there is something to roll back.
+  await app.page.goto(`${app.url}/metadata.json`);
+  expect((await readDatabase(app.page)).equals(before)).toBe(false);
+  await app.open();
+  expect((await readDatabase(app.page)).equals(before)).toBe(true);
+  await app.tap(band.name, 'Turning', 'Insert pick');
+  await expect
+    .poll(async () => (await app.stored()).bands[0].design)
+    .toEqual(insertPick(band.design, 0));
+  await close();
+});
+
 test(`${KILLS} kills at random moments lose at most the tap in flight`, async ({}, testInfo) => {
   const random = seeded(KILLS);
   const band = randomBand(1, { ...LARGEST, picks: 190 });
@@ -118,7 +150,7 @@ test(`${KILLS} kills at random moments lose at most the tap in flight`, async ({
       await app.tapTimes(tap, 1);
       await new Promise((done) => setTimeout(done, random(30)));
     } else {
-      await app.control(tap).evaluate(tapUntilHung, 1 + random(editing ? 30 : 14));
+      await app.control(tap).evaluate(tapUntilHung, { write: 1 + random(editing ? 30 : 14) });
     }
     await kill();
 
@@ -135,7 +167,7 @@ test(`${KILLS} kills at random moments lose at most the tap in flight`, async ({
 });
 
 /** Runs in the page. Ends when the worker hangs, or when the save needed fewer writes than that. */
-function tapUntilHung(button, write) {
+function tapUntilHung(button, aim) {
   const channel = new BroadcastChannel('disk');
   return new Promise((done) => {
     channel.onmessage = ({ data }) => {
@@ -143,6 +175,6 @@ function tapUntilHung(button, write) {
       button.click();
       setInterval(() => window.storage.waiting === 0 && done(), 20);
     };
-    channel.postMessage(write);
+    channel.postMessage(aim);
   });
 }

@@ -3,9 +3,21 @@ import { bandTurning, NOW } from '../testing/bands';
 import { databaseOf, readDatabase, replaceDatabase } from '../testing/browserDatabase';
 import { Driver } from '../testing/driver';
 import { expect, test } from './app';
+import { watchStorage } from './watchStorage';
 
 const band = bandTurning('FFFF');
 const sessions = [goToPick(startSession(band, NOW), 12)];
+
+/** Runs in SQLite's worker, which alone can write the file while the app is open. */
+function mendAtNextOpening(base64) {
+  const { prototype } = FileSystemSyncAccessHandle;
+  const { read } = prototype;
+  prototype.read = function (...what) {
+    prototype.read = read;
+    this.write(Uint8Array.fromBase64(base64), { at: 4096 });
+    return read.apply(this, what);
+  };
+}
 
 for (const [kind, file, cause] of [
   ['will not open', async () => Buffer.alloc(8192, 'not a database'), 'could not be opened'],
@@ -15,7 +27,7 @@ for (const [kind, file, cause] of [
     'newer version',
   ],
 ]) {
-  test(`a database that ${kind} gets a clear screen and is left as it is`, async ({
+  test(`a database that ${kind} is left as it is, and Retry opens it once mended`, async ({
     app,
     page,
   }) => {
@@ -26,6 +38,11 @@ for (const [kind, file, cause] of [
     await app.tap('Retry');
     await expect(app.text(cause)).toBeVisible();
     expect((await readDatabase(page)).equals(bytes)).toBe(true);
+
+    const mended = await databaseOf({ bands: [band], sessions });
+    await page.workers()[0].evaluate(mendAtNextOpening, mended.toString('base64'));
+    await app.tap('Retry', 'Weave', 'Continue pick 12');
+    await expect(app.find('Pick 12')).toBeVisible();
   });
 }
 
@@ -63,6 +80,25 @@ test('an unreadable weave is replaced only after a question', async ({ app, page
   await app.tap('Start again');
   await expect(app.find('Pick 1')).toBeVisible();
 });
+
+for (const [what, sql, tab, next] of [
+  ['band', 'FROM bands WHERE', 'Bands', ['Preview', 'Start weaving']],
+  ['weave', 'FROM sessions WHERE', 'Weave', ['Continue pick 12']],
+]) {
+  test(`a ${what} whose read failed is read again on a tap`, async ({ app, page }) => {
+    const storage = await watchStorage(page);
+    await app.openWith({ bands: [band], sessions });
+    await storage.refuseReads(sql);
+    await app.open();
+    await app.tap(tab);
+    const row = new RegExp(`^Test, This ${what} could not be read`);
+    await app.control(row).waitFor();
+    await storage.settled();
+    await storage.allowReads();
+    await app.tap(row, ...next);
+    await expect(app.find('Pick 12')).toBeVisible();
+  });
+}
 
 test('a screen that fails to draw offers a way back, with the place kept', async ({ page }) => {
   const app = new Driver(page);

@@ -22,6 +22,33 @@ it.each(range(1, FORMAT_VERSION))('opens a database of format %d whole', async (
     design: { packs: [{ turns: 'FFFFBBBB' }, { turns: 'FFBBBBBB' }] },
   });
   expect(band.design.palette[1]).toMatchObject({ hex: '#F2E6C9', label: 'Linen' });
+  expect(bands).toHaveLength(2);
+  expect(band.design.cards).toEqual(
+    [
+      ['card0', 'S', 'pack0'],
+      ['card1', 'Z', 'pack0'],
+      ['card2', 'S', 'pack1'],
+      ['card3', 'Z', 'pack1'],
+    ].map(([id, slant, packId]) => {
+      return { id, slant, packId, holes: ['colour0', 'colour1', 'colour2', 'colour3'] };
+    }),
+  );
+  expect(sessions).toMatchObject([
+    {
+      bandId: 'band',
+      history: {
+        stretches: [
+          { from: 1, packs: [{ turns: 'FFFF' }, { turns: 'FFBB' }] },
+          { from: 37, packs: [{ turns: 'FFFFBBBB' }, { turns: 'FFBBBBBB' }] },
+        ],
+        marks: [
+          { kind: 'reversal', pick: 9, packId: 'pack1', packName: 'Pack 2' },
+          { kind: 'untwist', pick: 21, packId: 'pack0', zeroByCard: { card0: 20, card1: 20 } },
+        ],
+        extension: { slipPicks: 82, to: 96 },
+      },
+    },
+  ]);
 
   const { session, change } = resumeSession(sessions[0], band);
   expect({ ...session, change }).toMatchObject({ currentPick: 39, totalPicks: 96, change: null });
