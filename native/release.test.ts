@@ -19,3 +19,7 @@ it('launches without the template artwork', () => {
   expect(read('android/app/src/main/res/values/styles.xml')).not.toContain('splashscreen_logo');
   expect(read('ios/QuarterTurn/SplashScreen.storyboard')).not.toMatch(/<image|systemColor/);
 });
+
+it('keeps card 1 on its own side in a right-to-left language', () => {
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:supportsRtl="false"');
+});
