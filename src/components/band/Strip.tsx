@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { bandScene, CELL } from '@/shared/drawing/scene';
 import type { Cloth } from '@/shared/weaving/stitches';
@@ -34,14 +35,19 @@ export const Strip = memo(function Strip(props: Props): ReactElement {
   const { cloth, first, last, continues, cell } = props;
   const scene = bandScene(cloth, first, last, continues ? last + 1 : last);
   return (
-    <Svg
-      aria-hidden
-      width={cloth.cards.length * cell}
-      height={(last - first + 1) * rowHeightOf(cell)}
-      viewBox={`0 0 ${scene.width} ${scene.height}`}
-      preserveAspectRatio="none"
+    // The view has the size, because on a phone an Svg cuts its own down to whole points.
+    <View
+      style={{ width: cloth.cards.length * cell, height: (last - first + 1) * rowHeightOf(cell) }}
     >
-      <SceneLayers scene={scene} cell={cell} />
-    </Svg>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${scene.width} ${scene.height}`}
+        preserveAspectRatio="none"
+      >
+        <SceneLayers scene={scene} cell={cell} />
+      </Svg>
+    </View>
   );
 });

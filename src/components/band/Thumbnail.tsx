@@ -14,11 +14,7 @@ export function Thumbnail({ design }: { design?: Design }): ReactElement {
   const last = Math.min(MOST_PICKS, Math.ceil(SIZE / rowHeightOf(cell)));
   return (
     <View style={styles.frame}>
-      {design && (
-        <View>
-          <Strip cloth={clothOf(design)} first={1} last={last} continues cell={cell} />
-        </View>
-      )}
+      {design && <Strip cloth={clothOf(design)} first={1} last={last} continues cell={cell} />}
     </View>
   );
 }

@@ -35,9 +35,7 @@ export function TurnedBand({ cloth, newest, rows, cell, name, pointAt }: Props):
         style={[styles.turned, { width: cloth.cards.length * cell, height: shown * row }]}
       >
         {strips.map((strip) => (
-          <View key={strip}>
-            <Strip cloth={cloth} cell={cell} {...stripAt(strip, PICKS_A_STRIP, newest)} />
-          </View>
+          <Strip key={strip} cloth={cloth} cell={cell} {...stripAt(strip, PICKS_A_STRIP, newest)} />
         ))}
       </View>
       <Tick y={(shown - newest + pointAt - 0.5) * row} />
