@@ -1,5 +1,5 @@
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { PictureCapture } from '@/components/band/PictureCapture';
 import { Button } from '@/components/ui/Button';
@@ -22,14 +22,22 @@ export function ShareSheet({ band, onDone }: { band: Band; onDone: () => void })
   const limit = useAppSelector((state) => state.settings.twistLimit);
   const [working, setWorking] = useState(false);
   const [capture, setCapture] = useState<Capture | null>(null);
+  const closed = useRef(false);
+  useEffect(() => {
+    closed.current = false;
+    return () => {
+      closed.current = true;
+    };
+  }, []);
 
   const share = async (kind: FileKind): Promise<void> => {
     setWorking(true);
     await nextPaint();
     const picture = (): Promise<string | undefined> => new Promise((done) => setCapture({ done }));
+    const make = kind === 'png' ? picture : () => pdfOf(band, limit);
     // Stays open meanwhile: iOS cannot show its share sheet over a modal that is closing.
-    await dispatch(shareFile(band.name, kind, kind === 'png' ? picture : () => pdfOf(band, limit)));
-    onDone();
+    await dispatch(shareFile(band.name, kind, make, () => closed.current));
+    if (!closed.current) onDone();
   };
 
   return (

@@ -18,9 +18,9 @@ afterEach(() => {
   vi.useRealTimers();
 });
 
-async function toastAfter(name, make = async () => 'AAAA') {
+async function toastAfter(name, make = async () => 'AAAA', cancelled = false) {
   const store = await openStore(createMemoryRepository());
-  await store.dispatch(shareFile(name, 'pdf', make));
+  await store.dispatch(shareFile(name, 'pdf', make, () => cancelled));
   return store.getState().notices.toast?.text;
 }
 
@@ -45,6 +45,12 @@ it('shows no error when the weaver cancels', async () => {
   });
   expect(await toastAfter('Band')).toBeUndefined();
   expect(Share.open).toHaveBeenCalledOnce();
+});
+
+it('neither shares nor complains once the weaver has closed the sheet', async () => {
+  expect(await toastAfter('Band', undefined, true)).toBeUndefined();
+  expect(await toastAfter('Band', () => Promise.reject(new Error('Gone')), true)).toBeUndefined();
+  expect(Share.open).not.toHaveBeenCalled();
 });
 
 const FAILED = 'Could not create file, try again';

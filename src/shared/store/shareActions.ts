@@ -14,14 +14,16 @@ export function shareFile(
   bandName: string,
   kind: FileKind,
   make: () => Promise<string | undefined>,
+  cancelled: () => boolean,
 ): Thunk<Promise<void>> {
   return async (dispatch) => {
     try {
       const base64 = await pTimeout(make(), { milliseconds: PATIENCE_MS });
+      if (cancelled()) return;
       if (!base64) throw new Error('The file is empty');
       await files.share({ name: fileNameOf(bandName, kind), type: TYPES[kind], base64 });
     } catch {
-      dispatch(toastShown({ text: 'Could not create file, try again' }));
+      if (!cancelled()) dispatch(toastShown({ text: 'Could not create file, try again' }));
     }
   };
 }
