@@ -3,11 +3,12 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { picksPerRepeat } from '../weaving/turns';
 import type { Band } from '../weaving/types';
 import { counted } from '../words/counts';
+import { printPacks } from './packPages';
 import { Paper } from './Paper';
 import { printRepeat } from './repeatPages';
 import { printCardSetUp } from './setUpPage';
 import { printColourKey, printThreading } from './threadingPages';
-import { printPacks, printTurning } from './turningPages';
+import { printTurning } from './turningPages';
 
 /** A pattern sheet to weave from, in base64. The font is a TrueType file, as bytes or base64. */
 export async function makePdf(

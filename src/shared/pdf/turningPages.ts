@@ -1,29 +1,12 @@
 import { colours } from '../theme/tokens';
-import { totalPicksOf } from '../weaving/session';
-import { cardNumbersOf, picksPerRepeat } from '../weaving/turns';
-import { packTwist } from '../weaving/twist';
+import { picksPerRepeat } from '../weaving/turns';
 import type { Band } from '../weaving/types';
-import { cardsPhrase, turnsPhrase } from '../words/counts';
-import { twistStatus } from '../words/editorTwist';
 import { BOTTOM, LEFT, WIDTH, type Paper } from './Paper';
 
 const CELL = { width: 15.5, height: 13 };
 const LABEL_WIDTH = 24;
 const GUTTER = 16;
 const LEAST_ROWS = 16;
-
-export function printPacks(paper: Paper, band: Band, limit: number): void {
-  paper.heading(`Packs and their twist after one repeat (limit ${limit} turns)`, 30);
-  band.design.packs.forEach((pack, index) => {
-    const twist = packTwist(pack, limit);
-    const flag = twist.state === 'reverse' ? 'REVERSE. ' : '';
-    const cards = cardsPhrase(cardNumbersOf(band.design, pack.id));
-    const { text } = twistStatus(twist, totalPicksOf(band));
-    paper.paragraph(
-      `${index + 1}. ${pack.name}. ${cards}. Twist ${turnsPhrase(twist.net)}. ${flag}${text}.`,
-    );
-  });
-}
 
 /** All 30 packs fit across a page; a narrow table goes on in columns side by side. */
 export function printTurning(paper: Paper, { design }: Band): void {
