@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, useState, type ReactElement } from 'react';
 import { CardSetUpSheet } from '@/components/band/CardSetUp';
 import { ArrowGrid } from '@/components/loom/ArrowGrid';
@@ -20,6 +18,7 @@ import { goToPick, startSession, weaveAnotherRepeat } from '@/shared/weaving/ses
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { WeaveSession } from '@/shared/weaving/types';
 import { pickByCard } from '@/shared/words/loomWords';
+import { KeepAwake } from '../KeepAwake';
 import type { ScreenProps } from '../navigation';
 import { useAppDispatch, useAppSelector, useBand } from '../storeHooks';
 import { JumpSheet } from './JumpSheet';
@@ -27,16 +26,10 @@ import { PackAtLoom } from './PackAtLoom';
 
 type OpenSheet = 'jump' | 'restart' | 'setUp' | { packId: string } | null;
 
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
-
 function Weaving(props: ScreenProps<'Loom'> & { session: WeaveSession }): ReactElement {
   const { route, navigation, session } = props;
   const { bandId, currentPick, totalPicks, history } = session;
   const dispatch = useAppDispatch();
-  const inFront = useIsFocused();
   const band = useBand(bandId);
   const limit = useAppSelector((state) => state.settings.twistLimit);
   const [sheet, setSheet] = useState<OpenSheet>(null);
@@ -62,7 +55,7 @@ function Weaving(props: ScreenProps<'Loom'> & { session: WeaveSession }): ReactE
       onBack={navigation.goBack}
       actions={<Button kind="plain" title="Start again" onPress={() => setSheet('restart')} />}
     >
-      {inFront && <KeepAwake />}
+      <KeepAwake />
       <PickHeading
         pick={currentPick}
         total={totalPicks}
