@@ -1,26 +1,29 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
-import { cardNumbersOf, packById } from '@/shared/weaving/turns';
+import { cardNumbersOf } from '@/shared/weaving/turns';
 import type { Design, Pack } from '@/shared/weaving/types';
-import { cardsPhrase, shortPackName } from '@/shared/words/counts';
+import { cardsPhrase } from '@/shared/words/counts';
+import { packLabels } from '@/shared/words/packLabels';
 import { Button, IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { useStableCallback } from '../ui/useStableCallback';
+import { PackTag } from './PackTag';
 
 const ROW_HEIGHT = 52;
 
 interface CardProps {
   card: number;
   pack: Pack;
+  label: string;
   assigned: boolean;
   onAssign: (card: number) => void;
 }
 
-const CardChip = memo(function CardChip({ card, pack, assigned, onAssign }: CardProps) {
+const CardChip = memo(function CardChip({ card, pack, label, assigned, onAssign }: CardProps) {
   const ink = assigned ? colours.white : pack.displayHex;
   return (
     <Tap
@@ -32,7 +35,7 @@ const CardChip = memo(function CardChip({ card, pack, assigned, onAssign }: Card
         {card + 1}
       </Text>
       <Text preset="small" colour={ink} numberOfLines={1}>
-        {shortPackName(pack.name)}
+        {label}
       </Text>
     </Tap>
   );
@@ -54,6 +57,7 @@ export function PacksSheet(props: Props): ReactElement {
   const { design, card, selected, onSelect, onNew, onRename, onDelete } = props;
   const onAssign = useStableCallback(props.onAssign);
   const list = useRef<ScrollViewInstance>(null);
+  const labels = packLabels(design.packs);
   const index = design.packs.indexOf(selected);
   const showSelected = (): void =>
     list.current?.scrollTo({ y: Math.max(0, index - 1) * ROW_HEIGHT, animated: false });
@@ -66,19 +70,22 @@ export function PacksSheet(props: Props): ReactElement {
         onContentSizeChange={showSelected}
         style={styles.list}
       >
-        {design.packs.map((pack) => (
+        {design.packs.map((pack, packIndex) => (
           <View key={pack.id} style={[styles.row, pack === selected && styles.selected]}>
             <Tap
               aria-label={`Select ${pack.name}${pack === selected ? ', selected' : ''}`}
               onPress={() => onSelect(pack)}
-              style={[styles.select, { borderColor: pack.displayHex }]}
+              style={styles.select}
             >
-              <Text preset="cell" numberOfLines={1}>
-                {pack.name}
-              </Text>
-              <Text preset="small" colour={colours.quiet} numberOfLines={1}>
-                {cardsPhrase(cardNumbersOf(design, pack.id))}
-              </Text>
+              <PackTag label={labels[packIndex]} hex={pack.displayHex} />
+              <View style={layout.fill}>
+                <Text preset="cell" numberOfLines={1}>
+                  {pack.name}
+                </Text>
+                <Text preset="small" colour={colours.quiet} numberOfLines={1}>
+                  {cardsPhrase(cardNumbersOf(design, pack.id))}
+                </Text>
+              </View>
             </Tap>
             <IconButton icon="edit" name={`Rename ${pack.name}`} onPress={() => onRename(pack)} />
             <IconButton icon="trash" name={`Delete ${pack.name}`} onPress={() => onDelete(pack)} />
@@ -93,15 +100,19 @@ export function PacksSheet(props: Props): ReactElement {
       </View>
       <Text preset="label">Tap the cards that turn with {selected.name}</Text>
       <View style={layout.wrap}>
-        {design.cards.map(({ id, packId }, at) => (
-          <CardChip
-            key={id}
-            card={at}
-            pack={packById(design, packId)}
-            assigned={packId === selected.id}
-            onAssign={onAssign}
-          />
-        ))}
+        {design.cards.map(({ id, packId }, at) => {
+          const packIndex = design.packs.findIndex((pack) => pack.id === packId);
+          return (
+            <CardChip
+              key={id}
+              card={at}
+              pack={design.packs[packIndex]}
+              label={labels[packIndex]}
+              assigned={packId === selected.id}
+              onAssign={onAssign}
+            />
+          );
+        })}
       </View>
     </Sheet>
   );
@@ -111,13 +122,7 @@ const styles = StyleSheet.create({
   list: { ...layout.panel, flexGrow: 0, maxHeight: ROW_HEIGHT * 3.5 },
   row: { flexDirection: 'row', alignItems: 'center', height: ROW_HEIGHT },
   selected: { backgroundColor: colours.sunken },
-  select: {
-    flex: 1,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    paddingLeft: space.m,
-    borderLeftWidth: 6,
-  },
+  select: { ...layout.row, flex: 1, alignSelf: 'stretch', paddingLeft: space.s },
   card: {
     ...layout.panel,
     ...layout.centre,

@@ -2,17 +2,17 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { inkOn } from '@/shared/drawing/shades';
-import { colours, radius, TARGET } from '@/shared/theme/tokens';
+import { colours, TARGET } from '@/shared/theme/tokens';
 import { HOLES } from '@/shared/weaving/stitches';
-import { packById } from '@/shared/weaving/turns';
 import type { Design, Slant } from '@/shared/weaving/types';
-import { shortPackName } from '@/shared/words/counts';
+import { packLabels } from '@/shared/words/packLabels';
 import { Grid } from '../grid/Grid';
 import { layout, useScreen } from '../ui/layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import type { Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
+import { PackTag } from './PackTag';
 
 const ROWS = [...HOLES, 'Slant', 'Pack'];
 const SLANT_ROW = HOLES.length;
@@ -63,19 +63,21 @@ const SlantCell = memo(function SlantCell(props: CellProps & { slant: Slant }) {
   );
 });
 
-const PackCell = memo(function PackCell(props: CellProps & { name: string; hex: string }) {
-  const { card, row, name, hex, onPress } = props;
+interface PackCellProps extends CellProps {
+  name: string;
+  label: string;
+  hex: string;
+}
+
+const PackCell = memo(function PackCell(props: PackCellProps) {
+  const { card, row, name, label, hex, onPress } = props;
   return (
     <Tap
       aria-label={`Card ${card + 1} pack, ${name}`}
       onPress={() => onPress(card, row)}
       style={styles.cell}
     >
-      <View style={[styles.chip, { backgroundColor: hex }]}>
-        <Text preset="tag" colour={colours.white} numberOfLines={1}>
-          {shortPackName(name)}
-        </Text>
-      </View>
+      <PackTag label={label} hex={hex} />
     </Tap>
   );
 });
@@ -100,13 +102,15 @@ export function ThreadingGrid(props: Props): ReactElement {
     else onPack(card);
   });
 
+  const labels = packLabels(design.packs);
   const renderCell = (row: number, card: number): ReactElement => {
     const { holes, slant, packId } = design.cards[card];
     const cell = { card, row, onPress };
     if (row === SLANT_ROW) return <SlantCell {...cell} slant={slant} />;
     if (row > SLANT_ROW) {
-      const pack = packById(design, packId);
-      return <PackCell {...cell} name={pack.name} hex={pack.displayHex} />;
+      const packIndex = design.packs.findIndex(({ id }) => id === packId);
+      const { name, displayHex } = design.packs[packIndex];
+      return <PackCell {...cell} name={name} label={labels[packIndex]} hex={displayHex} />;
     }
     const index = design.palette.findIndex(({ id }) => id === holes[row]);
     return <HoleCell {...cell} hex={design.palette[index].hex} number={index + 1} />;
@@ -145,11 +149,4 @@ const styles = StyleSheet.create({
     borderColor: colours.line,
   },
   mirrored: { backgroundColor: colours.sunken },
-  chip: {
-    ...layout.centre,
-    width: 40,
-    height: 28,
-    paddingHorizontal: 2,
-    borderRadius: radius.cell,
-  },
 });

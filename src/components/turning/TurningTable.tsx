@@ -5,7 +5,8 @@ import { clamp } from '@/shared/weaving/lists';
 import { runningTurns } from '@/shared/weaving/turns';
 import { isOverLimit, packTwist } from '@/shared/weaving/twist';
 import type { Pack, Turn } from '@/shared/weaving/types';
-import { shortPackName, TURN_WORDS } from '@/shared/words/counts';
+import { TURN_WORDS } from '@/shared/words/counts';
+import { packLabels } from '@/shared/words/packLabels';
 import { Grid } from '../grid/Grid';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -15,7 +16,8 @@ import { useStableCallback } from '../ui/useStableCallback';
 const HEADER_HEIGHT = 32;
 // The half column says that there are more to the right.
 const COLUMNS_IN_VIEW = 6.5;
-const ROOM_FOR_NAME = 72;
+// A name heads its column only where it fits whole, as two names cut short can read the same.
+const WIDTH_A_LETTER = 9;
 // A table this small costs less to keep whole than to window.
 const CELLS_ALWAYS_MOUNTED = 48;
 
@@ -48,13 +50,14 @@ const TurnCell = memo(function TurnCell(props: CellProps) {
 
 interface HeadProps {
   name: string;
+  label: string;
   hex: string;
   flagged: boolean;
   width: number;
 }
 
-const PackHead = memo(function PackHead({ name, hex, flagged, width }: HeadProps) {
-  const shown = width < ROOM_FOR_NAME ? shortPackName(name) : name;
+const PackHead = memo(function PackHead({ name, label, hex, flagged, width }: HeadProps) {
+  const shown = `! ${name}`.length * WIDTH_A_LETTER <= width ? name : label;
   return (
     <View style={[styles.head, { width, borderColor: hex }]}>
       <Text preset="tag" colour={flagged ? colours.danger : hex} numberOfLines={1}>
@@ -106,6 +109,7 @@ export function TurningTable(props: Props): ReactElement {
       renderLabel={(at) => (
         <PackHead
           name={packs[at].name}
+          label={packLabels(packs)[at]}
           hex={packs[at].displayHex}
           flagged={packTwist(packs[at], limit).state === 'reverse'}
           width={size}
