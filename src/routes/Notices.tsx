@@ -4,9 +4,8 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { layout } from '@/components/ui/layout';
 import { NoticesContext } from '@/components/ui/Overlay';
 import { Toast } from '@/components/ui/Toast';
-import { toastHidden } from '@/shared/store/noticesSlice';
+import { acceptUndo, toastHidden } from '@/shared/store/noticesSlice';
 import { retrySaving } from '@/shared/store/store';
-import { unfinishWeave } from '@/shared/store/weaveActions';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 
 const TOAST_MS = 6000;
@@ -40,12 +39,12 @@ function PassingToast(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast, dispatch]);
   if (!toast) return null;
-  const { text, finished } = toast;
+  const { text, undo } = toast;
   return (
     <View style={[layout.phone, styles.passing, { top: top + TOAST_TOP }]}>
       <Toast
         text={text}
-        action={finished && { title: 'Undo', onPress: () => dispatch(unfinishWeave(finished)) }}
+        action={undo && { title: 'Undo', onPress: () => dispatch(acceptUndo()) }}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { PacksSheet } from '@/components/threading/PacksSheet';
 import { EntrySheet } from '@/components/ui/EntrySheet';
 import { readName } from '@/shared/input/names';
-import { editCards, editDesign } from '@/shared/store/editActions';
+import { editCards, editDesign, removeFromDesign } from '@/shared/store/editActions';
 import { newId } from '@/shared/store/ids';
 import { LIMITS } from '@/shared/weaving/limits';
 import { addPack, assignCard, deletePack, renamePack } from '@/shared/weaving/packEdits';
@@ -45,7 +45,9 @@ export function Packs({ band: { id, design }, card }: { band: Band; card: number
         if (dispatch(editDesign(id, (old) => addPack(old, card, packId)))) setSelectedId(packId);
       }}
       onRename={setRenaming}
-      onDelete={(pack) => dispatch(editDesign(id, (old) => deletePack(old, pack.id)))}
+      onDelete={(pack) =>
+        dispatch(removeFromDesign(id, (old) => deletePack(old, pack.id), `Deleted ${pack.name}.`))
+      }
       onAssign={(at) => dispatch(editCards(id, (old) => assignCard(old, at, selected.id)))}
     />
   );

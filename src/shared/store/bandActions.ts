@@ -1,17 +1,22 @@
+import isEqual from 'fast-deep-equal';
 import { copyName } from '../input/names';
 import { newDesign } from '../weaving/newDesign';
-import type { Band, Design, WarpInput } from '../weaving/types';
+import type { Band, Design, WarpInput, WeaveSession } from '../weaving/types';
 import { newWarp } from '../weaving/warp';
 import { newId } from './ids';
-import { bandChanged, bandDeleted, bandRead, needsReading } from './librarySlice';
+import { bandChanged, bandDeleted, bandRead, needsReading, sessionChanged } from './librarySlice';
+import { offerUndo, toastShown } from './noticesSlice';
 import type { Thunk } from './store';
 
-function putBand(changed: Omit<Band, 'updatedAt'>): Thunk {
+function keepBand(band: Band): Thunk {
   return (dispatch, _, { repository, saver }) => {
-    const band = { ...changed, updatedAt: new Date().toISOString() };
     dispatch(bandChanged(band));
     saver.save(`band ${band.id}`, () => repository.saveBand(band));
   };
+}
+
+function putBand(changed: Omit<Band, 'updatedAt'>): Thunk {
+  return keepBand({ ...changed, updatedAt: new Date().toISOString() });
 }
 
 function addBand(name: string, design: Design, warp: WarpInput): Thunk<string> {
@@ -54,13 +59,31 @@ export function changeBand(
   id: string,
   change: Partial<Pick<Band, 'name' | 'design' | 'warp'>>,
 ): Thunk {
-  return (dispatch, getState) => dispatch(putBand({ ...getState().library.bands[id]!, ...change }));
+  return (dispatch, getState) => {
+    const before = getState().library.bands[id]!;
+    const band = { ...before, ...change };
+    if (!isEqual(band, before)) dispatch(putBand(band));
+  };
+}
+
+/** With its dates as they were, so that it returns to its place in the lists. */
+function restoreBand(band: Band, session?: WeaveSession): Thunk {
+  return (dispatch, _, { repository, saver }) => {
+    dispatch(keepBand(band));
+    if (!session) return;
+    dispatch(sessionChanged(session));
+    saver.save(`session ${band.id}`, () => repository.saveSession(session));
+  };
 }
 
 export function deleteBand(id: string): Thunk {
-  return (dispatch, _, { repository, saver }) => {
+  return (dispatch, getState, { repository, saver }) => {
+    const { summaries, bands, sessions } = getState().library;
+    const [band, text] = [bands[id], `Deleted ${summaries[id].name}.`];
     dispatch(bandDeleted(id));
     saver.drop(`session ${id}`);
     saver.save(`band ${id}`, () => repository.deleteBand(id));
+    // A band that could not be read cannot be written back.
+    dispatch(band ? offerUndo(text, restoreBand(band, sessions[id])) : toastShown({ text }));
   };
 }

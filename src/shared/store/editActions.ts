@@ -1,7 +1,8 @@
+import isEqual from 'fast-deep-equal';
 import { attempt, Refusal } from '../weaving/limits';
 import type { Design } from '../weaving/types';
 import { changeBand } from './bandActions';
-import { toastShown } from './noticesSlice';
+import { offerUndo, toastShown } from './noticesSlice';
 import type { State, Thunk } from './store';
 import { historyChanged, historyOf } from './undoSlice';
 
@@ -18,7 +19,7 @@ export function editDesign(bandId: string, edit: Edit): Thunk<Design | null> {
       dispatch(toastShown({ text: design.message }));
       return null;
     }
-    if (design === before) return design;
+    if (isEqual(design, before)) return before;
     const { past } = historyOf(getState().undo, bandId);
     dispatch(historyChanged({ bandId, past: [...past, before], future: [] }));
     dispatch(changeBand(bandId, { design }));
@@ -34,6 +35,29 @@ export function editCards(bandId: string, edit: Edit): Thunk<Design | null> {
     const gone = design && packs.find(({ id }) => !design.packs.some((pack) => pack.id === id));
     if (gone) dispatch(toastShown({ text: `${gone.name} had no cards left, so it was removed.` }));
     return design;
+  };
+}
+
+/** For an edit that removes work: it says so, and offers Undo. */
+export function removeFromDesign(bandId: string, edit: Edit, text: string): Thunk {
+  return (dispatch) => {
+    if (dispatch(editDesign(bandId, edit))) dispatch(offerUndo(text, undo(bandId)));
+  };
+}
+
+/** Leaves out the steps that no longer change anything. They come nearest to `design` first. */
+function amendedSteps(steps: Design[], edit: Edit, design: Design): Design[] {
+  return steps.map(edit).filter((step, index, all) => !isEqual(step, all[index - 1] ?? design));
+}
+
+/** An edit that Undo and Redo leave in place. It is applied to every snapshot, so must suit any. */
+export function amendDesign(bandId: string, edit: Edit): Thunk {
+  return (dispatch, getState) => {
+    const design = edit(designIn(getState(), bandId));
+    const history = historyOf(getState().undo, bandId);
+    const past = amendedSteps([...history.past].reverse(), edit, design).reverse();
+    dispatch(historyChanged({ bandId, past, future: amendedSteps(history.future, edit, design) }));
+    dispatch(changeBand(bandId, { design }));
   };
 }
 

@@ -1,10 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { WeaveSession } from '../weaving/types';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { bandChanged, bandDeleted, sessionChanged, sessionEnded } from './librarySlice';
+import type { Thunk } from './store';
 
 export interface ToastMessage {
   text: string;
-  /** A finished weave, which the toast offers to bring back. */
-  finished?: WeaveSession;
+  undo?: Thunk<unknown>;
 }
 
 interface NoticesState {
@@ -28,6 +28,24 @@ export const noticesSlice = createSlice({
       state.saveFailed = failed;
     },
   },
+  // The next change could make a toast's words false, or its Undo take back the wrong thing.
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(bandChanged, bandDeleted, sessionChanged, sessionEnded), (state) => {
+      state.toast = null;
+    }),
 });
 
 export const { toastShown, toastHidden, saveSettled } = noticesSlice.actions;
+
+/** Comes last, after the change and any navigation: the next of either takes the offer away. */
+export function offerUndo(text: string, undo: Thunk<unknown>): Thunk {
+  return (dispatch) => void dispatch(toastShown({ text, undo }));
+}
+
+export function acceptUndo(): Thunk {
+  return (dispatch, getState) => {
+    const undo = getState().notices.toast?.undo;
+    dispatch(toastHidden());
+    if (undo) dispatch(undo);
+  };
+}

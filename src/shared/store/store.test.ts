@@ -9,9 +9,10 @@ import { addPick } from '../weaving/pickEdits';
 import { goToPick, startSession } from '../weaving/session';
 import { changeBand, createBand, deleteBand, duplicateBand, loadBand } from './bandActions';
 import { editCards, editDesign, redo, undo } from './editActions';
+import { acceptUndo } from './noticesSlice';
 import { changeSettings } from './settingsSlice';
 import { openStore, retrySaving } from './store';
-import { changeWeave, finishWeave, openWeave, unfinishWeave } from './weaveActions';
+import { changeWeave, finishWeave, openWeave } from './weaveActions';
 
 const settled = () => new Promise(setImmediate);
 const next = changeWeave('band', (session) => goToPick(session, session.currentPick + 1));
@@ -86,10 +87,10 @@ it('counts every one of 200 taps on Next', async () => {
 });
 
 it('brings a finished weave back', async () => {
-  const { dispatch, getState, stored } = await opened();
+  const { dispatch, stored } = await opened();
   dispatch(next);
   dispatch(finishWeave('band'));
-  dispatch(unfinishWeave(getState().notices.toast.finished));
+  dispatch(acceptUndo());
   await settled();
   expect((await stored()).sessions.band.currentPick).toBe(2);
 });
@@ -110,7 +111,7 @@ it('explains a refusal and a vanished pack', async () => {
   expect(getState().notices.toast.text).toBe('Pack 2 had no cards left, so it was removed.');
   dispatch(editDesign('band', (old) => deletePack(old, 'pack0')));
   expect(getState().notices.toast.text).toBe('The only pack cannot be deleted.');
-  expect(getState().undo.past).toHaveLength(2);
+  expect(getState().undo[0].past).toHaveLength(2);
 });
 
 it('undoes and redoes each kind of Balance as one step', async () => {

@@ -1,7 +1,7 @@
 import { resumeSession, startSession, type PatternChange } from '../weaving/session';
 import type { Band, WeaveSession } from '../weaving/types';
 import { sessionChanged, sessionEnded } from './librarySlice';
-import { toastHidden, toastShown } from './noticesSlice';
+import { offerUndo } from './noticesSlice';
 import type { Thunk } from './store';
 
 export type WeaveChange = (session: WeaveSession, band: Band) => WeaveSession;
@@ -45,14 +45,6 @@ export function finishWeave(bandId: string): Thunk {
     const { bands, sessions } = getState().library;
     dispatch(sessionEnded(bandId));
     saver.save(`session ${bandId}`, () => repository.deleteSession(bandId));
-    dispatch(toastShown({ text: `Finished ${bands[bandId]!.name}.`, finished: sessions[bandId] }));
-  };
-}
-
-export function unfinishWeave(session: WeaveSession): Thunk {
-  return (dispatch, getState) => {
-    const { bands, sessions } = getState().library;
-    if (bands[session.bandId] && !sessions[session.bandId]) dispatch(putSession(session));
-    dispatch(toastHidden());
+    dispatch(offerUndo(`Finished ${bands[bandId]!.name}.`, putSession(sessions[bandId]!)));
   };
 }
