@@ -1,8 +1,7 @@
-import * as v from 'valibot';
+import { parseBand } from '../input/parseBand';
 import { picksPerRepeat } from '../weaving/turns';
 import type { Band } from '../weaving/types';
 import type { Database } from './database';
-import { bandSchema } from './schemas';
 
 type Cell = string | number;
 
@@ -86,7 +85,7 @@ export async function readBand(database: Database, id: string): Promise<Band | n
     turns.length === packs.length &&
     turns.every((letters) => letters.length === Number(row.pick_count));
   if (!whole) throw new Error(`Band ${id} has rows missing`);
-  return v.parse(bandSchema, {
+  return parseBand({
     id,
     name: row.name,
     design: {

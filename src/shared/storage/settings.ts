@@ -1,3 +1,4 @@
+import { isWithin, LIMITS } from '../weaving/limits';
 import type { Settings } from '../weaving/types';
 
 export const DEFAULT_SETTINGS: Settings = { twistLimit: 4, units: 'cm', defaultTakeUp: 10 };
@@ -9,11 +10,15 @@ export interface KeyValues {
   set(key: string, value: string | number): void;
 }
 
+/** Each value that is missing or not allowed gives way to its default. */
 export function readSettings(values: KeyValues): Settings {
+  const twistLimit = values.getNumber('twistLimit') ?? NaN;
+  const takeUp = values.getNumber('defaultTakeUp') ?? NaN;
+  const limitAllowed = Number.isInteger(twistLimit) && isWithin(twistLimit, LIMITS.twistLimit);
   return {
-    twistLimit: values.getNumber('twistLimit') ?? DEFAULT_SETTINGS.twistLimit,
+    twistLimit: limitAllowed ? twistLimit : DEFAULT_SETTINGS.twistLimit,
     units: values.getString('units') === 'in' ? 'in' : DEFAULT_SETTINGS.units,
-    defaultTakeUp: values.getNumber('defaultTakeUp') ?? DEFAULT_SETTINGS.defaultTakeUp,
+    defaultTakeUp: isWithin(takeUp, LIMITS.takeUpPct) ? takeUp : DEFAULT_SETTINGS.defaultTakeUp,
   };
 }
 

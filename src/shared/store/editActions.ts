@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { validDesign } from '../input/validBand';
 import { attempt, Refusal } from '../weaving/limits';
 import type { Design } from '../weaving/types';
 import { changeBand } from './bandActions';
@@ -14,7 +15,7 @@ const designIn = (state: State, bandId: string): Design => state.library.bands[b
 export function editDesign(bandId: string, edit: Edit): Thunk<Design | null> {
   return (dispatch, getState) => {
     const before = designIn(getState(), bandId);
-    const design = attempt(() => edit(before));
+    const design = attempt(() => validDesign(edit(before)));
     if (design instanceof Refusal) {
       dispatch(toastShown({ text: design.message }));
       return null;

@@ -1,9 +1,8 @@
-import * as v from 'valibot';
 import { expect, it } from 'vitest';
 import { bandTurning, LARGEST, randomBand, seeded } from '../../../testing/bands';
 import { randomEdit } from '../../../testing/randomEdits';
 import { stitchRows } from '../../../testing/stitchRows';
-import { bandSchema } from '../storage/schemas';
+import { parseBand } from '../input/parseBand';
 import { addCardAfter, moveCard, removeCard, swapBAndD } from './cardEdits';
 import { attempt, Refusal } from './limits';
 import { addPack, assignCard, deletePack, renamePack } from './packEdits';
@@ -67,7 +66,7 @@ it('leaves a band that storage accepts after any run of edits', () => {
     for (let step = 0; step < 40; step++) {
       const edited = attempt(() => randomEdit(band.design, random));
       if (!(edited instanceof Refusal)) band = { ...band, design: edited };
-      expect(v.is(bandSchema, band)).toBe(true);
+      expect(parseBand(band)).toEqual(band);
       expect(new Set(turnsOf(band.design).map((turns) => turns.length)).size).toBe(1);
     }
   }

@@ -21,6 +21,10 @@ export const LIMITS = {
   openEndedPick: { min: 1, max: 999_999 },
 } satisfies Record<string, Range>;
 
+export function isWithin(value: number, { min, max }: Range): boolean {
+  return value >= min && value <= max;
+}
+
 /** An edit or an entry that the rules do not allow. Its message is written for the weaver. */
 export class Refusal extends Error {}
 

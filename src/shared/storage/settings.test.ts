@@ -1,0 +1,14 @@
+import { expect, it } from 'vitest';
+import { DEFAULT_SETTINGS, readSettings } from './settings';
+
+const good = { twistLimit: 20, units: 'in', defaultTakeUp: 0 };
+
+it.each([
+  ...['abc', '', 1, 21, 4.5, Infinity].map((bad) => ['twistLimit', bad]),
+  ...['abc', -1, 50.5].map((bad) => ['defaultTakeUp', bad]),
+  ['units', 'yards'],
+])('a stored %s of %j gives way to its default, and the others stay', (key, bad) => {
+  const stored = { ...good, [key]: bad };
+  const values = { getString: (at) => stored[at], getNumber: (at) => Number(stored[at]) };
+  expect(readSettings(values)).toEqual({ ...good, [key]: DEFAULT_SETTINGS[key] });
+});
