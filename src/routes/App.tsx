@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { layout } from '@/components/ui/layout';
+import { keepFailure, keptAs } from '@/shared/failures/failureLog';
 import { openRepository } from '@/shared/platform/openRepository';
 import { openStore, type AppStore } from '@/shared/store/store';
 import { colours } from '@/shared/theme/tokens';
@@ -32,7 +33,10 @@ export function App(): ReactElement {
       .then(openStore)
       .then(
         (store) => setOpening({ store }),
-        (error: unknown) => setOpening({ error }),
+        (error: unknown) => {
+          keepFailure('Opening', error);
+          setOpening({ error });
+        },
       );
   }, [waiting]);
 
@@ -48,7 +52,10 @@ export function App(): ReactElement {
           {ready && 'store' in opening && (
             <Provider store={opening.store}>
               <WithNotices>
-                <ErrorBoundary FallbackComponent={ScreenFailed}>
+                <ErrorBoundary
+                  FallbackComponent={ScreenFailed}
+                  onError={keptAs('Drawing a screen')}
+                >
                   <Navigator />
                 </ErrorBoundary>
               </WithNotices>

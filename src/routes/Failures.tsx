@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '@/components/ui/Button';
+import { FailureDetails } from '@/components/ui/FailureDetails';
 import { Message } from '@/components/ui/Message';
 import { NewerFormat } from '@/shared/storage/migrations';
 
@@ -22,6 +23,7 @@ export function CannotOpen({
       text={`${cause} Nothing has been changed or deleted.`}
     >
       <Button kind="primary" title="Retry" onPress={onRetry} />
+      <FailureDetails />
     </Message>
   );
 }
@@ -34,6 +36,7 @@ export function ScreenFailed({ resetErrorBoundary }: FallbackProps): ReactElemen
       text="Your bands and your place in each weave are kept."
     >
       <Button kind="primary" title="Back to Bands" onPress={resetErrorBoundary} />
+      <FailureDetails />
     </Message>
   );
 }

@@ -1,11 +1,13 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FailureList } from '@/components/ui/FailureDetails';
 import { layout } from '@/components/ui/layout';
 import { NoticesContext } from '@/components/ui/Overlay';
 import { Toast } from '@/components/ui/Toast';
 import { acceptUndo, toastHidden } from '@/shared/store/noticesSlice';
 import { retrySaving } from '@/shared/store/store';
+import { space } from '@/shared/theme/tokens';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 
 const TOAST_MS = 6000;
@@ -13,18 +15,25 @@ const TOAST_MS = 6000;
 const TOAST_TOP = 96;
 
 /** Takes its own room at the top: it stays until the write succeeds, so it must cover nothing. */
-function SaveFailure(): ReactElement | null {
+function SaveFailure(): ReactElement {
   const dispatch = useAppDispatch();
-  const failed = useAppSelector((state) => state.notices.saveFailed);
+  const [explained, setExplained] = useState(false);
   const { top } = useSafeAreaInsets();
-  if (!failed) return null;
   return (
     <View style={[layout.phone, { paddingTop: top }]}>
       <Toast
         danger
         text="Could not save. Your changes are kept while the app is open."
-        action={{ title: 'Retry', onPress: () => dispatch(retrySaving()) }}
+        actions={[
+          { title: explained ? 'Hide' : 'Details', onPress: () => setExplained(!explained) },
+          { title: 'Retry', onPress: () => dispatch(retrySaving()) },
+        ]}
       />
+      {explained && (
+        <View style={styles.details}>
+          <FailureList />
+        </View>
+      )}
     </View>
   );
 }
@@ -44,18 +53,23 @@ function PassingToast(): ReactElement | null {
     <View style={[layout.phone, styles.passing, { top: top + TOAST_TOP }]}>
       <Toast
         text={text}
-        action={undo && { title: 'Undo', onPress: () => dispatch(acceptUndo()) }}
+        actions={undo && [{ title: 'Undo', onPress: () => dispatch(acceptUndo()) }]}
       />
     </View>
   );
 }
 
-const NOTICES = (
-  <>
-    <SaveFailure />
-    <PassingToast />
-  </>
-);
+function Notices(): ReactElement {
+  const saveFailed = useAppSelector((state) => state.notices.saveFailed);
+  return (
+    <>
+      {saveFailed && <SaveFailure />}
+      <PassingToast />
+    </>
+  );
+}
+
+const NOTICES = <Notices />;
 
 export function WithNotices({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState(0);
@@ -76,5 +90,6 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  details: { paddingHorizontal: space.s, paddingBottom: space.s },
   passing: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
 });

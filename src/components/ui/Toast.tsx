@@ -9,11 +9,11 @@ import { useAnnouncement } from './useAnnouncement';
 interface Props {
   text: string;
   danger?: boolean;
-  action?: { title: string; onPress: () => void };
+  actions?: { title: string; onPress: () => void }[];
 }
 
 /** Taps on its words go through to the screen, so it never blocks the next edit. */
-export function Toast({ text, danger, action }: Props): ReactElement {
+export function Toast({ text, danger, actions }: Props): ReactElement {
   useAnnouncement(text);
   return (
     <View role="alert" style={[styles.toast, danger && styles.danger]}>
@@ -22,13 +22,13 @@ export function Toast({ text, danger, action }: Props): ReactElement {
           {text}
         </Text>
       </View>
-      {action && (
-        <Tap onPress={action.onPress} style={styles.action}>
+      {actions?.map((action, index) => (
+        <Tap key={index} onPress={action.onPress} style={styles.action}>
           <Text preset="label" colour={colours.white}>
             {action.title}
           </Text>
         </Tap>
-      )}
+      ))}
     </View>
   );
 }
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   },
   danger: { backgroundColor: colours.danger },
   words: { padding: space.m },
-  action: { ...layout.centre, minHeight: TARGET, paddingHorizontal: space.l },
+  action: { ...layout.centre, minHeight: TARGET, paddingHorizontal: space.m },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EntrySheet } from '@/components/ui/EntrySheet';
+import { FailureDetails } from '@/components/ui/FailureDetails';
 import { Overlay } from '@/components/ui/Overlay';
 import { Sheet } from '@/components/ui/Sheet';
 import { readName } from '@/shared/input/names';
@@ -18,7 +19,7 @@ export function BandMenu({
   onClose: () => void;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const { name, band, session } = useListedBand(bandId);
+  const { name, band, session, unreadable } = useListedBand(bandId);
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const finishWith = (action: Thunk<unknown>): void => {
     onClose();
@@ -30,6 +31,7 @@ export function BandMenu({
     <Overlay onClose={onClose}>
       {step === 'menu' && (
         <Sheet title={name}>
+          {unreadable && <FailureDetails />}
           <Button icon="edit" title="Rename" disabled={!band} onPress={() => setStep('rename')} />
           <Button
             icon="copy"

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { keptAs } from '../failures/failureLog';
 import type { Database } from './database';
 import { prepareDatabase } from './migrations';
 
@@ -20,7 +21,7 @@ export function connectionQueue(connect: () => Promise<Database>): InTurn {
         // In a browser a full disk throws straight through SQLite. That connection then refuses
         // later writes, or reports them done and drops them, so the next task gets a new one.
         // If this one cannot even close, the new one rolls back what it left.
-        await database?.closeAsync().catch(() => undefined);
+        await database?.closeAsync().catch(keptAs('Closing the database'));
         database = null;
         throw error;
       }

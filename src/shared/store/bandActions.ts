@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { keptAs } from '../failures/failureLog';
 import { copyName } from '../input/names';
 import { newDesign } from '../weaving/newDesign';
 import type { Band, Design, WarpInput, WeaveSession } from '../weaving/types';
@@ -32,10 +33,11 @@ export function loadBand(id: string): Thunk<Promise<Band | undefined>> {
   return async (dispatch, getState, { repository }) => {
     const { library } = getState();
     if (!needsReading(library, id)) return library.bands[id];
-    const weaving = library.summaries[id].wovenAt !== null;
+    const { name, wovenAt } = library.summaries[id];
+    const weaving = wovenAt !== null;
     const [band, session] = await Promise.all([
-      repository.getBand(id).catch(() => null),
-      weaving ? repository.getSession(id).catch(() => null) : null,
+      repository.getBand(id).catch(keptAs(`Reading “${name}”`)),
+      weaving ? repository.getSession(id).catch(keptAs(`Reading the weave of “${name}”`)) : null,
     ]);
     if (!band) dispatch(bandRead({ id, unreadable: 'band' }));
     else if (session) dispatch(bandRead({ id, band, session }));

@@ -1,3 +1,5 @@
+import { keepFailure } from '../failures/failureLog';
+
 type Write = () => Promise<void> | void;
 
 export interface Saver {
@@ -25,7 +27,8 @@ export function createSaver(onResult: (failed: boolean) => void): Saver {
         try {
           await write();
           if (pending.get(key) === write) pending.delete(key);
-        } catch {
+        } catch (error) {
+          keepFailure('Saving', error);
           failed = true;
         }
       }

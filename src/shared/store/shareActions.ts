@@ -1,4 +1,5 @@
 import pTimeout from 'p-timeout';
+import { keepFailure } from '../failures/failureLog';
 import { fileNameOf } from '../input/fileName';
 import { files } from '../platform/files';
 import { toastShown } from './noticesSlice';
@@ -22,7 +23,8 @@ export function shareFile(
       if (cancelled()) return;
       if (!base64) throw new Error('The file is empty');
       await files.share({ name: fileNameOf(bandName, kind), type: TYPES[kind], base64 });
-    } catch {
+    } catch (error) {
+      keepFailure(`Sharing “${bandName}”`, error);
       if (!cancelled()) dispatch(toastShown({ text: 'Could not create file, try again' }));
     }
   };
