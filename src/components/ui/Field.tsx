@@ -1,8 +1,16 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { use, useEffect, useRef, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 import { colours, growth, radius, space, TARGET } from '@/shared/theme/tokens';
 import { layout } from './layout';
+import { ShownContext } from './Overlay';
 import { Text, textStyles } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -11,12 +19,19 @@ export interface FieldProps extends TextInputProps {
   error?: string;
 }
 
-export function Field({ label, unit, hint, error, ...input }: FieldProps): ReactElement {
+export function Field({ label, unit, hint, error, autoFocus, ...input }: FieldProps): ReactElement {
+  const box = useRef<TextInputInstance>(null);
+  const shown = use(ShownContext);
+  useEffect(() => {
+    if (autoFocus && shown) box.current?.focus();
+  }, [autoFocus, shown]);
+  useAnnouncement(error ?? null);
   return (
     <View style={styles.field}>
       <Text preset="label">{label}</Text>
       <View style={styles.box}>
         <TextInput
+          ref={box}
           aria-label={label}
           aria-invalid={error !== undefined}
           accessibilityHint={error ?? unit}

@@ -1,4 +1,11 @@
-import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { display } from '@/shared/platform/display';
@@ -12,6 +19,9 @@ export const NoticesContext = createContext({
 
 export const CloseContext = createContext((): void => {});
 
+/** False until the modal is on screen: on Android its window cannot raise the keyboard before. */
+export const ShownContext = createContext(true);
+
 interface Props {
   onClose: () => void;
   children: ReactNode;
@@ -20,6 +30,7 @@ interface Props {
 /** Holds one sheet at a time. Swap its child to go on: iOS cannot open a modal as another closes. */
 export function Overlay({ onClose, children }: Props): ReactElement {
   const { notices, cover } = use(NoticesContext);
+  const [shown, setShown] = useState(false);
   useLayoutEffect(() => cover(), [cover]);
   return (
     <Modal
@@ -27,13 +38,16 @@ export function Overlay({ onClose, children }: Props): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       animationType={display.nativeAnimations ? 'fade' : 'none'}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
       aria-label="Sheet"
     >
       <SafeAreaProvider>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           {notices}
-          <CloseContext value={onClose}>{children}</CloseContext>
+          <CloseContext value={onClose}>
+            <ShownContext value={shown}>{children}</ShownContext>
+          </CloseContext>
         </KeyboardAvoidingView>
       </SafeAreaProvider>
     </Modal>
