@@ -19,6 +19,21 @@ import { WithNotices } from './Notices';
 
 type Opening = { store: AppStore } | { error: unknown } | null;
 
+// Android can remake the activity, and with it every component, while this module lives on.
+// The store must live on too, since it may hold a save that awaits Retry.
+let appStore: Promise<AppStore> | undefined;
+
+function openStoreOnce(): Promise<AppStore> {
+  appStore ??= openRepository()
+    .then(openStore)
+    .catch((error: unknown) => {
+      keepFailure('Opening', error);
+      appStore = undefined;
+      throw error;
+    });
+  return appStore;
+}
+
 export function App(): ReactElement {
   const [fontsLoaded, fontError] = useFonts({
     NotoSans_400Regular,
@@ -29,15 +44,10 @@ export function App(): ReactElement {
   const waiting = opening === null;
   useEffect(() => {
     if (!waiting) return;
-    openRepository()
-      .then(openStore)
-      .then(
-        (store) => setOpening({ store }),
-        (error: unknown) => {
-          keepFailure('Opening', error);
-          setOpening({ error });
-        },
-      );
+    openStoreOnce().then(
+      (store) => setOpening({ store }),
+      (error: unknown) => setOpening({ error }),
+    );
   }, [waiting]);
 
   const ready = opening && (fontsLoaded || fontError);
