@@ -67,3 +67,18 @@ test('the core job works on a small phone with text at twice the size', async ({
     await expect(app.find(name)).toBeInViewport({ ratio: 0.95 });
   }
 });
+
+test('a right-to-left page keeps card 1 on the left, in sheets too', async ({ app, page }) => {
+  await app.edit(band);
+  await page.evaluate(() => (document.documentElement.dir = 'rtl'));
+  const leftOf = async (name) => (await app.control(name).boundingBox()).x;
+  expect(await leftOf('Card 1 slant')).toBeLessThan(await leftOf('Card 2 slant'));
+  await app.tap('Card 1 pack');
+  expect(await leftOf('Assign card 1')).toBeLessThan(await leftOf('Assign card 2'));
+});
+
+test('Jump to pick opens with its field ready to type in', async ({ app }) => {
+  await app.weave(band);
+  await app.tap('Jump to pick');
+  await expect(app.field('Pick number')).toBeFocused();
+});

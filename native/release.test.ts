@@ -22,4 +22,8 @@ it('launches without the template artwork', () => {
 
 it('keeps card 1 on its own side in a right-to-left language', () => {
   expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:supportsRtl="false"');
+  // iOS mirrors an app only in a language that the app says it has.
+  const project = read('ios/QuarterTurn.xcodeproj/project.pbxproj');
+  expect(project.match(/knownRegions = \((.*?)\)/s)?.[1].match(/[\w-]+/g)).toEqual(['en', 'Base']);
+  expect(read('ios/QuarterTurn/Info.plist')).not.toContain('CFBundleLocalizations');
 });
