@@ -17,7 +17,12 @@ export default typescript.config(
   js.configs.recommended,
   typescript.configs.recommended,
   { ignores: ['src/**'], languageOptions: { globals: globals.node } },
-  { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['integration/**'], languageOptions: { globals: globals.jest } },
+  // The integration tests load the app afresh at each launch, which an import cannot do.
+  {
+    files: ['**/*.js', 'integration/phone.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['src/**'],
     ignores: [TESTS],

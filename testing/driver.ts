@@ -1,9 +1,7 @@
 import { contentsOf, databaseOf, readDatabase, replaceDatabase } from './browserDatabase';
+import { whole } from './names';
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'img', 'heading', 'textbox'];
-
-/** An accessible name, which may go on after a comma. */
-const whole = (name) => new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}(,|$)`);
 
 /** Works the app as a person does: by the names of its controls. */
 export class Driver {
@@ -18,7 +16,7 @@ export class Driver {
   }
 
   find(name, roles = ROLES) {
-    const pattern = typeof name === 'string' ? whole(name) : name;
+    const pattern = whole(name);
     return roles
       .map((role) => this.front.getByRole(role, { name: pattern }))
       .reduce((all, one) => all.or(one));
