@@ -103,6 +103,7 @@ test('the twist limit takes effect everywhere, and is kept', async ({ app }) => 
   await app.openWith({ bands: [bandTurning('F'.repeat(9))] });
   await app.tap('Settings');
   await app.field('Twist limit').fill('2');
+  await app.field('Twist limit').blur();
   await app.field('Twist limit').fill('1');
   await expect(app.text('Enter a whole number from 2 to 20.')).toBeVisible();
   await app.tap('Bands', 'Test', 'Turning');

@@ -14,27 +14,27 @@ interface Props<T> extends Pick<
 
 interface Typing<T> {
   text: string;
-  /** What was saved before this run of keystrokes. */
+  /** What was saved before the field was touched. */
   before: T;
-  running: boolean;
-  error?: string;
 }
-
-const oneKeyApart = (a: string, b: string): boolean => a.slice(0, -1) === b || b.slice(0, -1) === a;
 
 /**
  * Saves as you type. Typing 99999 passes through 9999, which is valid, so an entry that turns out
- * to be wrong puts back the value from before it was begun.
+ * to be wrong puts back the value from before the field was touched. Leaving the field shows that
+ * value again. The reason stays, or the controls below would move under the tap that left.
  */
 export function SavedField<T>({ saved, show, read, onSave, ...field }: Props<T>): ReactElement {
   const [typing, setTyping] = useState<Typing<T> | null>(null);
+  const [error, setError] = useState<string>();
 
   const change = (text: string): void => {
-    const before = typing?.running && oneKeyApart(typing.text, text) ? typing.before : saved;
-    const result = attempt(() => read(text));
+    const before = typing ? typing.before : saved;
+    // What is shown may be rounded, so typing it again must not move the value.
+    const result = text === show(before) ? before : attempt(() => read(text));
     const refused = result instanceof Refusal;
     const value = refused ? before : result;
-    setTyping({ text, before, running: true, error: refused ? result.message : undefined });
+    setTyping({ text, before });
+    setError(refused ? `${result.message} It stays ${show(before) || 'empty'}.` : undefined);
     if (value !== saved) onSave(value);
   };
 
@@ -43,9 +43,9 @@ export function SavedField<T>({ saved, show, read, onSave, ...field }: Props<T>)
       inputMode="decimal"
       {...field}
       value={typing?.text ?? show(saved)}
-      error={typing?.error}
+      error={error}
       onChangeText={change}
-      onBlur={() => setTyping((old) => (old?.error ? { ...old, running: false } : null))}
+      onBlur={() => setTyping(null)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SavedField } from '@/components/ui/SavedField';
@@ -12,19 +13,24 @@ import { LIMITS } from '@/shared/weaving/limits';
 import type { Units } from '@/shared/weaving/types';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
+const TWIST_LIMIT = { ...LIMITS.twistLimit, whole: true, sizes: { turn: 1, turns: 1 } };
+
 export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings);
+  // A tab stays mounted, so its fields start afresh when it is left.
+  const inFront = useIsFocused();
   return (
     <FormScreen title="Settings">
       <SavedField
+        key={`limit ${inFront}`}
         label="Twist limit"
         unit="turns"
         hint="A pack is flagged once its twist passes this many full turns. A long warp takes more than a short one."
         inputMode="numeric"
         saved={settings.twistLimit}
         show={String}
-        read={(typed) => readNumber(typed, { ...LIMITS.twistLimit, whole: true })}
+        read={(typed) => readNumber(typed, TWIST_LIMIT)}
         onSave={(twistLimit) => dispatch(changeSettings({ twistLimit }))}
       />
       <View style={styles.group}>
@@ -40,6 +46,7 @@ export function SettingsScreen(): ReactElement {
         />
       </View>
       <SavedField
+        key={`take-up ${inFront}`}
         label="Default take-up"
         unit={TAKE_UP_FIELD.unit}
         hint="New bands start with this. It is the warp that weaving and twisting use up."

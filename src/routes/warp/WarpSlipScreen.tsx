@@ -11,6 +11,7 @@ import { totalPicksOf } from '@/shared/weaving/session';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import { warpSlip } from '@/shared/weaving/warp';
 import { counted } from '@/shared/words/counts';
+import { overrunNote } from '@/shared/words/warpWords';
 import type { ScreenProps } from '../navigation';
 import { useAppDispatch, useAppSelector, useBand } from '../storeHooks';
 
@@ -20,6 +21,7 @@ export function WarpSlipScreen({ route, navigation }: ScreenProps<'WarpSlip'>): 
   const units = useAppSelector((state) => state.settings.units);
   const slip = warpSlip(band.design, band.warp, units);
   const total = totalPicksOf(band);
+  const overrun = total === null ? null : overrunNote(band.warp, total, units);
 
   return (
     <FormScreen title="Warp slip" onBack={navigation.goBack}>
@@ -38,6 +40,7 @@ export function WarpSlipScreen({ route, navigation }: ScreenProps<'WarpSlip'>): 
       </View>
       {slip && total !== null ? (
         <>
+          {overrun && <Text preset="note">{overrun}</Text>}
           <YarnTable slip={slip} units={units} />
           <Text preset="note" colour={colours.quiet}>
             The band takes {counted(total, 'pick')}, which is{' '}

@@ -1,36 +1,45 @@
-import { Refusal, type Range } from '../weaving/limits';
+import { isWithin, Refusal, type Range } from '../weaving/limits';
+import { plainEntry, readingsOf } from './numerals';
 
+/** The range, like the result, is in the unit that is stored. */
 export interface NumberRule extends Range {
   whole?: boolean;
+  /** The unit that messages name. */
   unit?: string;
+  /** The size of each unit that may follow the number. The key '' is for a number with none. */
+  sizes?: Record<string, number>;
 }
 
-const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const GROUPED_BY_SPACES = /^\d{1,3}(\s\d{3})+([.,]\d*)?$/;
-const GROUPED_WITH_DECIMALS = /^\d{1,3}(,\d{3}\.|\.\d{3},)\d*$/;
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const NUMERAL_AND_UNIT = /^\+?((?:[\d.,]|[ /'-](?=\d))*) ?(.*?)\.?$/;
 
-function withoutGrouping(text: string): string {
-  if (GROUPED_BY_SPACES.test(text)) return text.replace(/\s/g, '');
-  return GROUPED_WITH_DECIMALS.test(text) ? text.replace(/[.,]/, '') : text;
+/** Without the error that multiplying by 2.54 leaves in the last places. */
+export const tidied = (value: number): number => Number(value.toPrecision(14));
+
+function askFor({ min, max, whole, unit, sizes }: NumberRule): string {
+  // Rounded inward, so that every number on offer is within the stored limits.
+  const hundredths = (limit: number): number => tidied((limit * 100) / (sizes?.[''] ?? 1));
+  const range = `${Math.ceil(hundredths(min)) / 100} to ${Math.floor(hundredths(max)) / 100}`;
+  return `Enter a ${whole ? 'whole ' : ''}number from ${range}${unit ? ` ${unit}` : ''}.`;
 }
 
-/** Reads a number as people type it, with a decimal point or a decimal comma. */
-export function readNumber(typed: string, { min, max, whole, unit }: NumberRule): number {
-  const text = typed.normalize('NFKC').trim().replace('−', '-');
-  if (THOUSANDS_OR_DECIMALS.test(text)) {
-    const [large, small] = [text.replace(/[.,]/, ''), Number(text.replace(',', '.'))];
-    throw new Refusal(
-      `“${text}” is ambiguous: it could be ${large} or ${small}. ` +
-        `Leave out the separator${whole ? '' : ', or use at most two decimals'}.`,
-    );
+/** Reads a number as people type it: 12,5 or 12½, in any script, with or without a unit. */
+export function readNumber(typed: string, rule: NumberRule): number {
+  const [, numeral, unit] = NUMERAL_AND_UNIT.exec(plainEntry(typed))!;
+  const readings = readingsOf(numeral);
+  const size = new Map(Object.entries({ '': 1, ...rule.sizes })).get(unit);
+  if (size === undefined) {
+    const isUnit = readings.length > 0 && /^\D{1,12}$/.test(unit);
+    throw new Refusal(`${isUnit ? `“${unit}” is not a unit for this. ` : ''}${askFor(rule)}`);
   }
-  const plain = withoutGrouping(text).replace(',', '.');
-  const value = DECIMAL.test(plain) ? Number(plain) : NaN;
-  if (!(value >= min && value <= max) || (whole && !Number.isInteger(value))) {
-    const kind = whole ? 'a whole number' : 'a number';
-    throw new Refusal(`Enter ${kind} from ${min} to ${max}${unit ? ` ${unit}` : ''}.`);
+  const allowed = readings.filter((reading) => {
+    const value = tidied(reading * size);
+    return isWithin(value, rule) && (!rule.whole || Number.isInteger(value));
+  });
+  if (allowed.length === 0) throw new Refusal(askFor(rule));
+  if (allowed.length > 1) {
+    const [large, small] = allowed;
+    const clearly = numeral.endsWith('0') ? small : `${numeral}0`;
+    throw new Refusal(`“${numeral}” is ambiguous. Enter ${large} or ${clearly}.`);
   }
-  if (/\.\d{2}\d*[1-9]/.test(plain)) throw new Refusal('Use at most two decimals.');
-  return Math.abs(value);
+  return tidied(allowed[0] * size);
 }

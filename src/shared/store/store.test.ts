@@ -58,6 +58,15 @@ it.each([
   expect(await stored()).toEqual(shown());
 });
 
+it('refuses an edit that would break the band, and says why', async () => {
+  const store = await openStore(createMemoryRepository());
+  const id = store.dispatch(createBand('Test', 4, ['#000000', '#FFFFFF']));
+  const before = store.getState().library.bands[id];
+  store.dispatch(editDesign(id, (design) => ({ ...design, cards: design.cards.slice(3) })));
+  expect(store.getState().notices.toast.text).toMatch('2 to 80 cards, and this one has 1');
+  expect(store.getState().library.bands[id]).toBe(before);
+});
+
 it('saves a weave after the new band that failed to save before it', async () => {
   const { repository, dispatch, getState, shown, stored } = await opened();
   repository.failNextWrite();

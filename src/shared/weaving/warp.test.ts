@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import '../../../testing/arbitraries';
 import { warpFields } from '../input/warpFields';
+import { overrunNote } from '../words/warpWords';
 import { newDesign } from './newDesign';
-import { newWarp, picksForLength, warpSlip } from './warp';
+import { lengthOfPicks, newWarp, picksForLength, warpSlip } from './warp';
 
 const plain = (cards) => newDesign(cards, ['#000000', '#FFFFFF'], () => crypto.randomUUID());
 const ceilDiv = (a, b) => Number((a + b - 1n) / b);
@@ -14,6 +15,37 @@ it('gives 30.0 m where floating point gives 30.1', () => {
     threadLength: 250,
     colours: [{ threads: 12, total: 30 }],
   });
+});
+
+const typedWarp = (units, entries) =>
+  Object.fromEntries(warpFields(units).map(({ key, read }, at) => [key, read(entries[at])]));
+
+it.each([
+  [['36', '6 1/16', '23 7/8', '0', '12'], 72, 432],
+  [['36', '1/64', '35 31/32', '0', '12 1/4'], 72, 441],
+  [['30', '2/3', '30 2/3', '33 1/3', '6 2/3'], 72, 200],
+])('adds the fractions of an inch in %j exactly', (entries, threadLength, picks) => {
+  const warp = typedWarp('in', entries);
+  expect(warpSlip(plain(2), warp, 'in')).toMatchObject({ threadLength, colours: [{ total: 16 }] });
+  expect(picksForLength(warp)).toBe(picks);
+});
+
+it('says when whole repeats outrun the warp', () => {
+  const warp = { ...newWarp(10), lengthCm: 60 };
+  expect(overrunNote(warp, 432, 'cm')).toMatch(/432 picks make a band of 86.4 cm.*after pick 300/);
+  expect(overrunNote(warp, 432, 'in')).toMatch('34.01 in');
+  expect(overrunNote(warp, 300, 'cm')).toBeNull();
+});
+
+it('gives a length for some picks that asks for just those picks', () => {
+  const density = fc.integer({ min: 254, max: 3000 }).map((hundredths) => `${hundredths / 100}`);
+  const picks = fc.integer({ min: 31, max: 9000 });
+  fc.assert(
+    fc.property(fc.constantFrom('cm', 'in'), density, picks, (units, typed, count) => {
+      const warpOf = (length) => typedWarp(units, [length, '0', '0', '0', typed]);
+      expect(picksForLength(warpOf(`${lengthOfPicks(count, warpOf(''), units)}`))).toBe(count);
+    }),
+  );
 });
 
 // Entries are drawn in hundredths, and the expected sums are done in BigInt in the typed unit.
@@ -36,8 +68,9 @@ it.each([
   );
   fc.assert(
     fc.property(entries, fc.integer({ min: 2, max: 80 }), (typed, cards) => {
-      const warp = Object.fromEntries(
-        warpFields(units).map(({ key, read }, at) => [key, read((typed[at] / 100).toFixed(2))]),
+      const warp = typedWarp(
+        units,
+        typed.map((hundredths) => (hundredths / 100).toFixed(2)),
       );
       const [length, ends, loss, takeUp, density] = typed.map(BigInt);
       const millionths = length * (10_000n + takeUp) + (2n * ends + loss) * 10_000n;
