@@ -20,7 +20,7 @@ export default typescript.config(
   { files: ['integration/**'], languageOptions: { globals: globals.jest } },
   // The integration tests load the app afresh at each launch, which an import cannot do.
   {
-    files: ['**/*.js', 'integration/phone.ts'],
+    files: ['**/*.js', 'integration/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -1,3 +1,4 @@
+import { resume } from './atLoom';
 import { phone } from './phone';
 
 test('a new band is threaded, turned, woven and resumed after a force-quit', async () => {
@@ -14,7 +15,7 @@ test('a new band is threaded, turned, woven and resumed after a force-quit', asy
 
   await phone.forceQuit();
   await phone.launch();
-  await phone.tap('Weave', /^Continue pick 3\b/);
+  await resume(3);
   expect(phone.shows('Pick 3')).toBe(true);
   expect(phone.shows('Pack 1, back')).toBe(true);
   await phone.tap('Go back', 'Bands', 'Belt');

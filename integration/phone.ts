@@ -58,9 +58,8 @@ class Phone {
     jest.clearAllTimers();
   }
 
-  async createActivity() {
+  async createActivity(App = require('@/routes/App').App) {
     this.hasActivity = true;
-    const { App } = require('@/routes/App');
     await this.library.render(require('react').createElement(App));
     await this.wait();
   }
@@ -83,6 +82,13 @@ class Phone {
         for (const view of this.views.arrivals) this.views.greet(view);
         await jest.advanceTimersByTimeAsync(STEP_MS);
       });
+    }
+  }
+
+  async until(isSo, ms = 10_000) {
+    for (let waited = 0; !isSo(); waited += BETWEEN_TAPS_MS) {
+      if (waited > ms) throw new Error(`Not so after ${ms} ms: ${isSo}`);
+      await this.wait();
     }
   }
 
@@ -137,8 +143,6 @@ class Phone {
     });
   }
 }
-
-export const androidTest = Platform.OS === 'android' ? test : test.skip;
 
 /** Every test gets a new phone, and fails on any error that the app logs. */
 export let phone;
