@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { bandTurning, LARGEST, randomBand } from '../testing/bands';
+import { picturesIn, repeatIn, wovenRepeat } from '../testing/pdfDrawing';
 import { pdfPages } from '../testing/pdfPages';
+import { renamed } from '../testing/pdfTools';
 import { expect, test } from './app';
 
 async function shared(app, kind) {
@@ -36,12 +38,43 @@ test('check 10: Picture gives a PNG of one repeat, and backing out changes nothi
 test('check 11: the PDF has the name, the threading, the turning and the repeat', async ({
   app,
 }) => {
-  await app.edit({ ...bandTurning('FFB'), name: `Åse's "Brześć" / Ткань` }, 'Preview');
+  const band = { ...bandTurning('FFB'), name: `Åse's "Brześć" / Ткань` };
+  await app.edit(band, 'Preview');
   const { name, bytes } = await shared(app, 'PDF');
   expect(name).toBe(`Åse's _Brześć_ _ Ткань.pdf`);
   expect((await pdfPages(bytes)).join(' ')).toMatch(
-    /^Åse's "Brześć" \/ Ткань.*Threading, cards 1–2.*Pick 1 1 F 2 F 3 B.*One repeat/,
+    /^Åse's "Brześć" \/ Ткань.*Threading, cards 1–2.*Pick P1 1 F 2 F 3 B.*One repeat/,
   );
+  expect(await repeatIn(bytes, band.design)).toEqual(wovenRepeat(band.design));
+});
+
+test('names that the font lacks are drawn in the PDF, whole', async ({ app }) => {
+  const names = { band: '龍の帯 & <ᚠᚢᚦ>', colour: (at) => ['אדום 2', 'صوف أبيض', '🧶', ''][at] };
+  await app.edit(renamed(bandTurning('F'), names), 'Preview');
+  const { bytes } = await shared(app, 'PDF');
+  expect((await pdfPages(bytes)).join()).not.toContain('?');
+  const pictures = await picturesIn(bytes);
+  expect(pictures).toHaveLength(4 + (await pdfPages(bytes)).length);
+  for (const { inkFrom, inkTo } of pictures) {
+    expect(inkFrom).toBeLessThan(0.4);
+    expect(inkTo).toBeGreaterThan(0.6);
+    expect(inkTo).toBeLessThan(1);
+  }
+});
+
+test('closing the sheet while it works shares nothing', async ({ app, page }) => {
+  await app.edit(bandTurning('F'), 'Preview');
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download.suggestedFilename()));
+  const fontAsked = new Promise((held) => page.route('**/*.ttf', held, { times: 1 }));
+  await app.tap('Share', 'PDF');
+  const font = await fontAsked;
+  await app.tap('Done');
+  await font.continue();
+  await shared(app, 'PDF');
+  await shared(app, 'Picture');
+  expect(downloads).toEqual(['Test.pdf', 'Test.png']);
+  await expect(app.text('Could not create file')).toHaveCount(0);
 });
 
 test('the picture of the largest band is capped', async ({ app }) => {

@@ -1,7 +1,11 @@
+export const pdfjs = () => import('pdfjs-dist/legacy/build/pdf.mjs');
+
+export const openPdf = async (bytes) =>
+  (await pdfjs()).getDocument({ data: new Uint8Array(bytes) }).promise;
+
 /** The text of each page, as another program reads it. */
 export async function pdfPages(bytes) {
-  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
+  const pdf = await openPdf(bytes);
   const pages = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const { items } = await (await pdf.getPage(number)).getTextContent();

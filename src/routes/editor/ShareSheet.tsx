@@ -2,17 +2,23 @@ import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { PictureCapture } from '@/components/band/PictureCapture';
+import { TextCapture } from '@/components/band/TextCapture';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { TextToDraw } from '@/shared/drawing/textPicture';
+import type { PdfTools } from '@/shared/pdf/makePdf';
 import { files } from '@/shared/platform/files';
-import { shareFile, type FileKind } from '@/shared/store/shareActions';
+import { shareFile, type FileKind, type Pause } from '@/shared/store/shareActions';
 import { colours } from '@/shared/theme/tokens';
 import type { Band } from '@/shared/weaving/types';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 
-type Capture = { done: (png: string | undefined) => void };
+type Capturing<Picture> = (
+  done: (picture: Picture | Promise<Picture>) => void,
+  key: number,
+) => ReactElement;
 
 const nextPaint = (): Promise<void> =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
@@ -21,7 +27,7 @@ export function ShareSheet({ band, onDone }: { band: Band; onDone: () => void })
   const dispatch = useAppDispatch();
   const limit = useAppSelector((state) => state.settings.twistLimit);
   const [working, setWorking] = useState(false);
-  const [capture, setCapture] = useState<Capture | null>(null);
+  const [captures, setCaptures] = useState<ReactElement[]>([]);
   const closed = useRef(false);
   useEffect(() => {
     closed.current = false;
@@ -30,13 +36,23 @@ export function ShareSheet({ band, onDone }: { band: Band; onDone: () => void })
     };
   }, []);
 
+  /** Mounts an unseen view, and waits for the picture that it takes of itself. */
+  const capture = <Picture,>(view: Capturing<Picture>): Promise<Picture> =>
+    new Promise((done) => setCaptures((earlier) => [...earlier, view(done, earlier.length)]));
+  const picture = (): Promise<string | undefined> =>
+    capture((done, key) => <PictureCapture key={key} design={band.design} onCaptured={done} />);
+  const drawText = (line: TextToDraw): Promise<string> =>
+    capture((done, key) => <TextCapture key={key} line={line} onCaptured={done} />);
+  const pdf = (pause: Pause): Promise<string> =>
+    pdfOf(band, limit, { pause, drawTexts: (texts) => Promise.all(texts.map(drawText)) });
+
   const share = async (kind: FileKind): Promise<void> => {
     setWorking(true);
     await nextPaint();
-    const picture = (): Promise<string | undefined> => new Promise((done) => setCapture({ done }));
-    const make = kind === 'png' ? picture : () => pdfOf(band, limit);
     // Stays open meanwhile: iOS cannot show its share sheet over a modal that is closing.
-    await dispatch(shareFile(band.name, kind, make, () => closed.current));
+    await dispatch(
+      shareFile(band.name, kind, kind === 'png' ? picture : pdf, () => closed.current),
+    );
     if (!closed.current) onDone();
   };
 
@@ -49,17 +65,17 @@ export function ShareSheet({ band, onDone }: { band: Band; onDone: () => void })
         <Text preset="note" colour={colours.quiet} style={layout.fill}>
           {working ? 'Making the file…' : 'The PDF is for weaving from; the picture is one repeat.'}
         </Text>
-        {capture && <PictureCapture design={band.design} onCaptured={capture.done} />}
+        {captures}
       </View>
     </Sheet>
   );
 }
 
 /** The PDF writer is large, so it is loaded on first use and not at start-up. */
-async function pdfOf(band: Band, limit: number): Promise<string> {
+async function pdfOf(band: Band, limit: number, tools: Omit<PdfTools, 'font'>): Promise<string> {
   const [{ makePdf }, font] = await Promise.all([
     import('@/shared/pdf/makePdf'),
     files.readAsset(NotoSans_400Regular),
   ]);
-  return makePdf(band, limit, font);
+  return makePdf(band, limit, { ...tools, font });
 }

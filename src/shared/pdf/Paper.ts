@@ -1,7 +1,8 @@
-import { PDFName, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { channelsOf } from '../drawing/shades';
+import { PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { strToU8, zlibSync } from 'fflate';
 import { colours } from '../theme/tokens';
+import { widthOf, type Lettering, type Piece } from './Lettering';
+import { rgb, rounded } from './operands';
 
 // A4, with margins that also keep everything on a US Letter sheet.
 const PAGE = { width: 595, height: 842 };
@@ -9,30 +10,18 @@ export const LEFT = 44;
 export const WIDTH = PAGE.width - 2 * LEFT;
 export const BOTTOM = 752;
 const TOP = 44;
+const TEXT_SIZE = 8;
 
 interface TextStyle {
   size?: number;
   colour?: string;
   centred?: boolean;
-  /** Cut short with an ellipsis beyond this width. */
+  /** Set smaller where it would be wider than this. */
   within?: number;
 }
 
-const rounded = (value: number): number => Math.round(value * 100) / 100;
-
-const operands = new Map<string, string>();
-
-export function rgb(hex: string): string {
-  if (!operands.has(hex)) {
-    operands.set(
-      hex,
-      channelsOf(hex)
-        .map((channel) => (channel / 255).toFixed(3))
-        .join(' '),
-    );
-  }
-  return operands.get(hex)!;
-}
+/** Slow drawing is given as a function, which runs when its page is written. */
+type Operators = string | (() => string);
 
 /**
  * Pages to draw on from the top down. It writes raw operators, because pdf-lib's drawing calls
@@ -41,18 +30,14 @@ export function rgb(hex: string): string {
 export class Paper {
   /** The top of the unused part of the current page. */
   y = TOP;
-  private readonly pages: string[][] = [[]];
-  private readonly drawable: Set<number>;
-  private readonly shaped = new Map<string, { glyphs: string; width: number }>();
+  private readonly pages: Operators[][] = [[]];
 
   constructor(
     private readonly file: PDFDocument,
-    private readonly font: PDFFont,
-  ) {
-    this.drawable = new Set(font.getCharacterSet());
-  }
+    private readonly lettering: Lettering,
+  ) {}
 
-  draw(operators: string): void {
+  draw(operators: Operators): void {
     this.pages[this.pages.length - 1].push(operators);
   }
 
@@ -67,8 +52,18 @@ export class Paper {
     this.draw(`${rgb(fill)} rg ${[x, y, width, height].map(rounded).join(' ')} re B`);
   }
 
+  textWidth(words: string): number {
+    return widthOf(this.lettering.piecesOf(words)) * TEXT_SIZE;
+  }
+
   text(words: string, x: number, baseline: number, style: TextStyle = {}): void {
-    this.draw(this.textOperators(words, x, baseline, style));
+    this.draw(this.lineOperators(this.lettering.piecesOf(words), x, baseline, style));
+  }
+
+  /** One letter in the middle of each cell of a row. */
+  letters(letters: string[], left: number, baseline: number, cell: number): void {
+    const row = this.lettering.cellOperators(letters, left, baseline, TEXT_SIZE, cell);
+    this.draw(`${rgb(colours.black)} rg ${row}`);
   }
 
   heading(words: string, roomBelow: number): void {
@@ -78,63 +73,60 @@ export class Paper {
   }
 
   paragraph(words: string, size = 9): void {
-    let rest = [...splitGraphemes(words)];
+    let rest = this.lettering.piecesOf(words);
     while (rest.length > 0) {
-      const fits = this.fitting(rest, size, WIDTH);
-      const space = fits < rest.length ? rest.lastIndexOf(' ', fits) : -1;
+      const fits = fitting(rest, WIDTH / size);
+      const space = fits < rest.length ? rest.map(({ text }) => text).lastIndexOf(' ', fits) : -1;
       const length = space > 0 ? space : fits;
       this.need(size * 1.4);
-      this.text(rest.slice(0, length).join(''), LEFT, this.y + size, { size });
+      const style = { size, within: WIDTH };
+      this.draw(this.lineOperators(rest.slice(0, length), LEFT, this.y + size, style));
       this.y += size * 1.4;
       rest = rest.slice(space > 0 ? length + 1 : length);
     }
   }
 
   /** Puts the pages in the file, each with the title and its number at the foot. */
-  finish(title: string): void {
-    this.pages.forEach((operators, index) => {
-      const foot = { size: 8, colour: colours.quiet };
-      const number = `Page ${index + 1} of ${this.pages.length}`;
+  async finish(title: string, pause: () => Promise<void>): Promise<void> {
+    const { context } = this.file;
+    const resources = context.register(this.lettering.resources(context));
+    const foot = (words: string, x: number, within?: number): string =>
+      this.lineOperators(this.lettering.piecesOf(words), x, BOTTOM + 18, {
+        colour: colours.quiet,
+        within,
+      });
+
+    for (const [pageIndex, operators] of this.pages.entries()) {
+      await pause();
       const content = [
         `1 0 0 -1 0 ${PAGE.height} cm 0.4 w ${rgb(colours.outline)} RG`,
-        operators.join('\n'),
-        this.textOperators(title, LEFT, BOTTOM + 18, { ...foot, within: WIDTH - 80 }),
-        this.textOperators(number, LEFT + WIDTH - 54, BOTTOM + 18, foot),
+        ...operators.map((some) => (typeof some === 'string' ? some : some())),
+        foot(title, LEFT, WIDTH - 80),
+        foot(`Page ${pageIndex + 1} of ${this.pages.length}`, LEFT + WIDTH - 54),
       ];
+      // pdf-lib's own level takes nearly four times as long, to save one part in a hundred.
+      const packed = zlibSync(strToU8(content.join('\n')), { level: 1 });
       const { node } = this.file.addPage([PAGE.width, PAGE.height]);
-      node.setFontDictionary(PDFName.of('Text'), this.font.ref);
-      const { context } = this.file;
-      node.addContentStream(context.register(context.flateStream(content.join('\n'))));
-    });
-  }
-
-  private shape(words: string): { glyphs: string; width: number } {
-    if (!this.shaped.has(words)) {
-      const inFont = (grapheme: string): boolean =>
-        [...grapheme].every((character) => this.drawable.has(character.codePointAt(0)!));
-      const printed = [...splitGraphemes(words)].map((one) => (inFont(one) ? one : '?')).join('');
-      const glyphs = this.font.encodeText(printed).toString();
-      this.shaped.set(words, { glyphs, width: this.font.widthOfTextAtSize(printed, 1) });
+      node.set(PDFName.Resources, resources);
+      node.set(
+        PDFName.Contents,
+        context.register(context.stream(packed, { Filter: 'FlateDecode' })),
+      );
     }
-    return this.shaped.get(words)!;
   }
 
-  /** How many of these characters fit a width; always at least one. */
-  private fitting(graphemes: string[], size: number, width: number): number {
-    let used = 0;
-    const over = graphemes.findIndex((one) => (used += this.shape(one).width * size) > width);
-    return over < 0 ? graphemes.length : Math.max(1, over);
+  private lineOperators(pieces: Piece[], x: number, baseline: number, style: TextStyle): string {
+    const { size: wanted = TEXT_SIZE, colour = colours.black, centred, within = Infinity } = style;
+    const ems = widthOf(pieces);
+    const size = Math.min(wanted, within / ems);
+    const left = centred ? x - (ems * size) / 2 : x;
+    return `${rgb(colour)} rg ${this.lettering.operators(pieces, left, baseline, size)}`;
   }
+}
 
-  private textOperators(words: string, x: number, baseline: number, style: TextStyle): string {
-    const { size = 8, colour = colours.black, centred, within } = style;
-    let { glyphs, width } = this.shape(words);
-    if (within !== undefined && width * size > within) {
-      const graphemes = [...splitGraphemes(words)];
-      const kept = graphemes.slice(0, this.fitting(graphemes, size, within - size));
-      ({ glyphs, width } = this.shape(`${kept.join('')}…`));
-    }
-    const left = rounded(centred ? x - (width * size) / 2 : x);
-    return `BT ${rgb(colour)} rg /Text ${size} Tf 1 0 0 -1 ${left} ${rounded(baseline)} Tm ${glyphs} Tj ET`;
-  }
+/** How many of these pieces fit a width; always at least one. */
+function fitting(pieces: Piece[], ems: number): number {
+  let used = 0;
+  const over = pieces.findIndex(({ width }) => (used += width) > ems);
+  return over < 0 ? pieces.length : Math.max(1, over);
 }

@@ -4,6 +4,7 @@ import { packTwist } from '../weaving/twist';
 import type { Band } from '../weaving/types';
 import { cardsPhrase, turnsPhrase } from '../words/counts';
 import { twistStatus } from '../words/editorTwist';
+import { packLabels } from '../words/packLabels';
 import type { Paper } from './Paper';
 
 export function printPacks(paper: Paper, band: Band, limit: number): void {
@@ -14,7 +15,7 @@ export function printPacks(paper: Paper, band: Band, limit: number): void {
     const cards = cardsPhrase(cardNumbersOf(band.design, pack.id));
     const { text } = twistStatus(twist, totalPicksOf(band));
     paper.paragraph(
-      `${index + 1}. ${pack.name}. ${cards}. Twist ${turnsPhrase(twist.net)}. ${flag}${text}.`,
+      `${packLabels(band.design.packs)[index]}: ${pack.name}. ${cards}. Twist ${turnsPhrase(twist.net)}. ${flag}${text}.`,
     );
   });
 }

@@ -4,7 +4,8 @@ import { clamp } from '../weaving/lists';
 import { clothOf } from '../weaving/stitches';
 import { picksPerRepeat } from '../weaving/turns';
 import type { Design } from '../weaving/types';
-import { BOTTOM, LEFT, rgb, WIDTH, type Paper } from './Paper';
+import { rgb } from './operands';
+import { BOTTOM, LEFT, WIDTH, type Paper } from './Paper';
 
 const CARD_WIDTHS = { min: 6, max: 9 };
 const LABEL_WIDTH = 24;
@@ -36,6 +37,8 @@ export function printRepeat(paper: Paper, design: Design): void {
   const row = CELL.height * scale;
   const stripWidth = LABEL_WIDTH + design.cards.length * card + GUTTER;
   const strips = Math.max(1, Math.floor((WIDTH + GUTTER) / stripWidth));
+  const stripOperators = (first: number, last: number, place: string) => (): string =>
+    `q ${place} cm ${sceneOperators(bandScene(clothOf(design), first, last, picks))} Q`;
 
   for (let first = 1; first <= picks;) {
     const wanted = picks - first + 1;
@@ -43,15 +46,14 @@ export function printRepeat(paper: Paper, design: Design): void {
       'One repeat: picks going up, card 1 on the left',
       Math.min(TALLEST, wanted * row),
     );
-    const rows = Math.min(wanted, Math.floor((BOTTOM - paper.y) / row + 1e-6));
+    const rows = clamp(Math.floor((BOTTOM - paper.y) / row + 1e-6), 1, wanted);
     const foot = paper.y + rows * row;
     for (let strip = 0; strip < strips && first <= picks; strip++, first += rows) {
       const last = Math.min(picks, first + rows - 1);
       const left = LEFT + strip * stripWidth;
       const top = foot - (last - first + 1) * row;
       const place = [scale, 0, 0, scale, left + LABEL_WIDTH, top].map((value) => value.toFixed(4));
-      const scene = bandScene(clothOf(design), first, last, picks);
-      paper.draw(`q ${place.join(' ')} cm ${sceneOperators(scene)} Q`);
+      paper.draw(stripOperators(first, last, place.join(' ')));
       for (let pick = first; pick <= last; pick += NUMBER_EVERY) {
         paper.text(`${pick}`, left, foot - (pick - first + 0.5) * row + 2.5, { size: 7 });
       }

@@ -1,5 +1,6 @@
 import { CARD_SET_UP, CARD_SET_UP_NOTES } from '../drawing/cardSetUp';
-import { LEFT, rgb, type Paper } from './Paper';
+import { rgb } from './operands';
+import { LEFT, type Paper } from './Paper';
 
 const OPERATORS: Record<string, string> = { M: 'm', L: 'l', C: 'c', Z: 'h' };
 

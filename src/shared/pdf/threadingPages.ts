@@ -4,6 +4,7 @@ import { threadsOfColour } from '../weaving/paletteEdits';
 import { HOLES } from '../weaving/stitches';
 import type { Design } from '../weaving/types';
 import { colourName, counted } from '../words/counts';
+import { packLabels } from '../words/packLabels';
 import { LEFT, WIDTH, type Paper } from './Paper';
 
 const CELL = 17;
@@ -23,7 +24,7 @@ export function printThreading(paper: Paper, { cards, palette, packs }: Design):
       const put = (row: number, words: string, fill?: string): void => {
         if (fill) paper.box(x, paper.y + row * CELL, CELL, CELL, fill);
         const colour = inkOn(fill ?? colours.white);
-        paper.text(words, x + CELL / 2, baseline(row), { centred: true, colour });
+        paper.text(words, x + CELL / 2, baseline(row), { centred: true, colour, within: CELL - 2 });
       };
       put(0, `${first + column + 1}`);
       holes.forEach((colourId, hole) => {
@@ -31,7 +32,7 @@ export function printThreading(paper: Paper, { cards, palette, packs }: Design):
         put(1 + hole, `${index + 1}`, palette[index].hex);
       });
       put(5, slant, slant === 'S' ? colours.white : colours.sunken);
-      put(6, `${packs.findIndex(({ id }) => id === packId) + 1}`, colours.white);
+      put(6, packLabels(packs)[packs.findIndex(({ id }) => id === packId)], colours.white);
     });
     paper.y += ROWS.length * CELL;
   }

@@ -11,8 +11,8 @@ interface SharedFile {
 
 export interface Files {
   readAsset(module: number): Promise<Uint8Array | string>;
-  /** Resolves whether the weaver shares the file or cancels. */
-  share(file: SharedFile): Promise<void>;
+  /** Resolves whether the weaver shares the file or cancels, even while it is being written. */
+  share(file: SharedFile, cancelled: () => boolean): Promise<void>;
   /** What Svg.toDataURL must be asked for, to give a picture this many pixels long. */
   captureLength(pixels: number): number;
 }
@@ -22,9 +22,10 @@ export const files: Files = {
     const { localUri } = await Asset.fromModule(module).downloadAsync();
     return readFile(decodeURIComponent(localUri!.replace('file://', '')), 'base64');
   },
-  async share({ name, type, base64 }) {
+  async share({ name, type, base64 }, cancelled) {
     // Android lets other apps read from the cache folder alone.
     await writeFile(`${CachesDirectoryPath}/${name}`, base64, 'base64');
+    if (cancelled()) return;
     const url = `file://${CachesDirectoryPath}/${encodeURIComponent(name)}`;
     await Share.open({ url, type, failOnCancel: false });
   },

@@ -18,9 +18,9 @@ afterEach(() => {
   vi.useRealTimers();
 });
 
-async function toastAfter(name, make = async () => 'AAAA', cancelled = false) {
+async function toastAfter(name, make = async () => 'AAAA', cancelled = () => false) {
   const store = await openStore(createMemoryRepository());
-  await store.dispatch(shareFile(name, 'pdf', make, () => cancelled));
+  await store.dispatch(shareFile(name, 'pdf', make, cancelled));
   return store.getState().notices.toast?.text;
 }
 
@@ -48,9 +48,32 @@ it('shows no error when the weaver cancels', async () => {
 });
 
 it('neither shares nor complains once the weaver has closed the sheet', async () => {
-  expect(await toastAfter('Band', undefined, true)).toBeUndefined();
-  expect(await toastAfter('Band', () => Promise.reject(new Error('Gone')), true)).toBeUndefined();
+  expect(await toastAfter('Band', undefined, () => true)).toBeUndefined();
+  expect(
+    await toastAfter(
+      'Band',
+      () => Promise.reject(new Error('Gone')),
+      () => true,
+    ),
+  ).toBeUndefined();
   expect(Share.open).not.toHaveBeenCalled();
+});
+
+it('shares nothing if the sheet is closed while the file is written', async () => {
+  const closed = () => writeFile.mock.calls.length > 0;
+  expect(await toastAfter('Band', undefined, closed)).toBeUndefined();
+  expect(Share.open).not.toHaveBeenCalled();
+});
+
+it('stops the work at its next pause when the sheet is closed', async () => {
+  let pages = 0;
+  const make = async (pause) => {
+    for (; pages < 20; pages++) await pause();
+    return 'AAAA';
+  };
+  expect(await toastAfter('Band', make, () => pages >= 3)).toBeUndefined();
+  expect(pages).toBe(3);
+  expect(writeFile).not.toHaveBeenCalled();
 });
 
 const FAILED = 'Could not create file, try again';
@@ -62,6 +85,19 @@ it('says so when making, writing or sharing fails', async () => {
   expect(Share.open).not.toHaveBeenCalled();
   Share.open.mockRejectedValueOnce(new Error('No activity'));
   expect(await toastAfter('Band')).toBe(FAILED);
+});
+
+it('stops work that outlasts the time limit', async () => {
+  vi.useFakeTimers();
+  let minutes = 0;
+  const toast = toastAfter('Band', async (pause) => {
+    for (; minutes < 5; minutes++) {
+      await new Promise((done) => setTimeout(done, 60_000));
+      await pause();
+    }
+  });
+  await vi.runAllTimersAsync();
+  expect([await toast, minutes]).toEqual([FAILED, 0]);
 });
 
 it('gives up on a picture that never comes', async () => {

@@ -10,22 +10,32 @@ const PATIENCE_MS = 30_000;
 
 export type FileKind = keyof typeof TYPES;
 
+/** Lets the app draw and answer taps. Throws once the file is no longer wanted. */
+export type Pause = () => Promise<void>;
+
 /** `make` gives the file in base64. The time limit is on making it, not on choosing where it goes. */
 export function shareFile(
   bandName: string,
   kind: FileKind,
-  make: () => Promise<string | undefined>,
+  make: (pause: Pause) => Promise<string | undefined>,
   cancelled: () => boolean,
 ): Thunk<Promise<void>> {
   return async (dispatch) => {
+    let failed = false;
+    const pause: Pause = async () => {
+      await new Promise((resume) => setTimeout(resume));
+      if (failed || cancelled()) throw new Error('The file is no longer wanted');
+    };
     try {
-      const base64 = await pTimeout(make(), { milliseconds: PATIENCE_MS });
+      const base64 = await pTimeout(make(pause), { milliseconds: PATIENCE_MS });
       if (cancelled()) return;
       if (!base64) throw new Error('The file is empty');
-      await files.share({ name: fileNameOf(bandName, kind), type: TYPES[kind], base64 });
+      await files.share({ name: fileNameOf(bandName, kind), type: TYPES[kind], base64 }, cancelled);
     } catch (error) {
+      failed = true;
+      if (cancelled()) return;
       keepFailure(`Sharing “${bandName}”`, error);
-      if (!cancelled()) dispatch(toastShown({ text: 'Could not create file, try again' }));
+      dispatch(toastShown({ text: 'Could not create file, try again' }));
     }
   };
 }
