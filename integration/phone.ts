@@ -10,6 +10,7 @@ import { ShareSheet } from './fakes/shareSheet';
 import { Storage } from './fakes/storage';
 import { Svg } from './fakes/svg';
 import { Views } from './fakes/views';
+import { ViewShot } from './fakes/viewShot';
 
 /**
  * To fake another native module, add a class here. It is given the phone and becomes its property.
@@ -23,6 +24,7 @@ const FAKES = {
   storage: Storage,
   svg: Svg,
   views: Views,
+  viewShot: ViewShot,
 };
 
 const CONTROLS = /^(button|tab|radio|switch|checkbox)$/;
