@@ -34,8 +34,19 @@ export class Driver {
     return this.front.getByText(text).filter({ visible: true });
   }
 
+  /** Where a second tap would be taken for a slip, the click waits until it would count. */
   async tap(...names) {
     for (const name of names) await this.control(name).click();
+  }
+
+  /** One touch, or a slip's two in the same place, whatever has come to lie there. */
+  async touch(control, times = 1) {
+    await control.tap({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    for (let touch = 0; touch < times; touch++) {
+      if (touch > 0) await new Promise((resolve) => setTimeout(resolve, 60));
+      await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+    }
   }
 
   /** As fast as taps can be sent, with no wait for the screen. */

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { layout } from '@/components/ui/layout';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { keepFailure, keptAs } from '@/shared/failures/failureLog';
 import { openRepository } from '@/shared/platform/openRepository';
 import { openStore, type AppStore } from '@/shared/store/store';
@@ -54,25 +55,27 @@ export function App(): ReactElement {
   return (
     <GestureHandlerRootView style={styles.window}>
       <StatusBar barStyle="dark-content" />
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <View style={[layout.phone, styles.app]}>
-          {ready && 'error' in opening && (
-            <CannotOpen error={opening.error} onRetry={() => setOpening(null)} />
-          )}
-          {ready && 'store' in opening && (
-            <Provider store={opening.store}>
-              <WithNotices>
-                <ErrorBoundary
-                  FallbackComponent={ScreenFailed}
-                  onError={keptAs('Drawing a screen')}
-                >
-                  <Navigator />
-                </ErrorBoundary>
-              </WithNotices>
-            </Provider>
-          )}
-        </View>
-      </SafeAreaProvider>
+      <TapGuard>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <View style={[layout.phone, styles.app]}>
+            {ready && 'error' in opening && (
+              <CannotOpen error={opening.error} onRetry={() => setOpening(null)} />
+            )}
+            {ready && 'store' in opening && (
+              <Provider store={opening.store}>
+                <WithNotices>
+                  <ErrorBoundary
+                    FallbackComponent={ScreenFailed}
+                    onError={keptAs('Drawing a screen')}
+                  >
+                    <Navigator />
+                  </ErrorBoundary>
+                </WithNotices>
+              </Provider>
+            )}
+          </View>
+        </SafeAreaProvider>
+      </TapGuard>
     </GestureHandlerRootView>
   );
 }

@@ -1,15 +1,24 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
+import { shieldRecentTap } from '@/components/ui/secondTap';
 import { Text } from '@/components/ui/Text';
-import { colours } from '@/shared/theme/tokens';
+import { toastHidden } from '@/shared/store/noticesSlice';
+import { colours, TARGET } from '@/shared/theme/tokens';
 import { BandsScreen } from './bands/BandsScreen';
 import { EditorScreen } from './editor/EditorScreen';
 import type { StackRoutes, TabRoutes } from './navigation';
+import { ScreenToast } from './Notices';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { useAppDispatch } from './storeHooks';
 import { WarpSlipScreen } from './warp/WarpSlipScreen';
 import { LoomScreen } from './weave/LoomScreen';
 import { WeavesScreen } from './weave/WeavesScreen';
@@ -19,6 +28,13 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const TAB_ICONS = { Bands: 'band', Weave: 'card', Settings: 'settings' } as const;
 const TAB_BAR_HEIGHT = 58;
+// A toast takes taps, so it lies over what each screen needs least: by default its title.
+const OVER_TITLE = { top: 0, paddingLeft: TARGET };
+const TOAST_PLACES: Partial<Record<keyof StackRoutes, ViewStyle>> = {
+  Tabs: { bottom: TAB_BAR_HEIGHT },
+  // Under the header and the segments, which hold Undo and the way on.
+  Editor: { top: 96 },
+};
 const THEME = {
   ...DefaultTheme,
   colors: {
@@ -57,10 +73,30 @@ function Tabs(): ReactElement {
 }
 
 export function Navigator(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  // The one event that fires before the move, so a toast shown just after it reaches the new screen.
+  useEffect(
+    () =>
+      navigation.addListener('__unsafe_action__', ({ data }) => {
+        if (data.noop) return;
+        shieldRecentTap();
+        dispatch(toastHidden());
+      }),
+    [navigation, dispatch],
+  );
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} theme={THEME} documentTitle={{ enabled: false }}>
       {/* Swiping back starts at the edge only, since the grids scroll and drag sideways. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        screenLayout={({ route, children }) => (
+          <>
+            {children}
+            <ScreenToast place={TOAST_PLACES[route.name] ?? OVER_TITLE} />
+          </>
+        )}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="WarpSlip" component={WarpSlipScreen} />

@@ -1,9 +1,19 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureList } from '@/components/ui/FailureDetails';
 import { layout } from '@/components/ui/layout';
 import { NoticesContext } from '@/components/ui/Overlay';
+import { shieldRecentTap } from '@/components/ui/secondTap';
 import { Toast } from '@/components/ui/Toast';
 import { acceptUndo, toastHidden } from '@/shared/store/noticesSlice';
 import { retrySaving } from '@/shared/store/store';
@@ -11,8 +21,10 @@ import { space } from '@/shared/theme/tokens';
 import { useAppDispatch, useAppSelector } from './storeHooks';
 
 const TOAST_MS = 6000;
-// Clear of the header and the segments, which hold Go back and Undo.
-const TOAST_TOP = 96;
+// Over the title of even the tallest sheet, and clear of its Done.
+const IN_SHEET = { top: 0, paddingRight: 76 };
+
+const SheetOpen = createContext(false);
 
 /** Takes its own room at the top: it stays until the write succeeds, so it must cover nothing. */
 function SaveFailure(): ReactElement {
@@ -38,43 +50,54 @@ function SaveFailure(): ReactElement {
   );
 }
 
-function PassingToast(): ReactElement | null {
+function AnySaveFailure(): ReactElement | null {
+  return useAppSelector((state) => state.notices.saveFailed) ? <SaveFailure /> : null;
+}
+
+interface Placed {
+  /** Within the safe area. */
+  place: ViewStyle;
+}
+
+function PassingToast({ place }: Placed): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.notices.toast);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => dispatch(toastHidden()), TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast, dispatch]);
+  // Something has been removed, so its neighbour may now lie under the finger.
+  useLayoutEffect(() => {
+    if (toast?.undo) shieldRecentTap();
+  }, [toast]);
   if (!toast) return null;
-  const { text, undo } = toast;
   return (
-    <View style={[layout.phone, styles.passing, { top: top + TOAST_TOP }]}>
+    <View style={[layout.phone, styles.passing, { marginTop: top, marginBottom: bottom }, place]}>
       <Toast
-        text={text}
-        actions={undo && [{ title: 'Undo', onPress: () => dispatch(acceptUndo()) }]}
+        text={toast.text}
+        actions={toast.undo && [{ title: 'Undo', onPress: () => dispatch(acceptUndo()) }]}
+        onDismiss={() => dispatch(toastHidden())}
       />
     </View>
   );
 }
 
-function Notices(): ReactElement {
-  const saveFailed = useAppSelector((state) => state.notices.saveFailed);
-  return (
-    <>
-      {saveFailed && <SaveFailure />}
-      <PassingToast />
-    </>
-  );
+export function ScreenToast({ place }: Placed): ReactElement | null {
+  const inFront = useIsFocused();
+  return inFront && !use(SheetOpen) ? <PassingToast place={place} /> : null;
 }
-
-const NOTICES = <Notices />;
 
 export function WithNotices({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState(0);
   const [context] = useState(() => ({
-    notices: NOTICES,
+    notices: (
+      <>
+        <AnySaveFailure />
+        <PassingToast place={IN_SHEET} />
+      </>
+    ),
     cover() {
       setOverlays((count) => count + 1);
       return () => setOverlays((count) => count - 1);
@@ -82,9 +105,11 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
   }));
   return (
     <NoticesContext value={context}>
-      {overlays === 0 && NOTICES}
+      {overlays === 0 && <AnySaveFailure />}
       {/* Measured afresh, so that screens under the save failure do not pad for the status bar twice. */}
-      <SafeAreaProvider>{children}</SafeAreaProvider>
+      <SafeAreaProvider>
+        <SheetOpen value={overlays > 0}>{children}</SheetOpen>
+      </SafeAreaProvider>
     </NoticesContext>
   );
 }

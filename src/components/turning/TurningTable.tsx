@@ -40,6 +40,7 @@ const TurnCell = memo(function TurnCell(props: CellProps) {
       role="button"
       aria-label={`Pick ${pick + 1}, ${packName}, ${word}${over ? ', over the limit' : ''}`}
       allowFontScaling={false}
+      suppressHighlighting
       onPress={() => onFlip(pick, column)}
       style={[styles.cell, turn === 'B' && styles.back, over && styles.over, { width }]}
     >

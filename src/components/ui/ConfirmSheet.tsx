@@ -12,7 +12,11 @@ interface Props {
 
 export function ConfirmSheet({ question, consequence, confirm, onConfirm }: Props): ReactElement {
   return (
-    <Sheet title={question} action={<Button kind="danger" title={confirm} onPress={onConfirm} />}>
+    <Sheet
+      cancelLast
+      title={question}
+      action={<Button kind="danger" title={confirm} onPress={onConfirm} />}
+    >
       <Text>{consequence}</Text>
     </Sheet>
   );

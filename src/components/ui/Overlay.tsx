@@ -10,6 +10,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { display } from '@/shared/platform/display';
 import { colours } from '@/shared/theme/tokens';
+import { TapGuard } from './TapGuard';
 
 /** A native modal covers the whole app, so the app's toasts move into it while it is open. */
 export const NoticesContext = createContext({
@@ -42,14 +43,16 @@ export function Overlay({ onClose, children }: Props): ReactElement {
       onRequestClose={onClose}
       aria-label="Sheet"
     >
-      <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          {notices}
-          <CloseContext value={onClose}>
-            <ShownContext value={shown}>{children}</ShownContext>
-          </CloseContext>
-        </KeyboardAvoidingView>
-      </SafeAreaProvider>
+      <TapGuard>
+        <SafeAreaProvider>
+          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            {notices}
+            <CloseContext value={onClose}>
+              <ShownContext value={shown}>{children}</ShownContext>
+            </CloseContext>
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </TapGuard>
     </Modal>
   );
 }

@@ -1,10 +1,11 @@
 import { use, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, radius, space } from '@/shared/theme/tokens';
+import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
 import { Button } from './Button';
 import { layout } from './layout';
 import { CloseContext } from './Overlay';
+import { noteTap, useShieldOnChange } from './secondTap';
 import { Text } from './Text';
 
 interface Props {
@@ -13,22 +14,32 @@ interface Props {
   action?: ReactNode;
   /** A tap outside then only puts the keyboard away, so typed text is not lost. */
   hasFields?: boolean;
+  /** Cancel goes under the action, where the last button of the sheet before was. */
+  cancelLast?: boolean;
   onCancel?: () => void;
   children: ReactNode;
 }
 
-export function Sheet({ title, action, hasFields, onCancel, children }: Props): ReactElement {
+export function Sheet(props: Props): ReactElement {
+  const { title, action, hasFields, cancelLast, onCancel, children } = props;
   const close = use(CloseContext);
   const { top, bottom } = useSafeAreaInsets();
   // A browser ends the long press that opened a sheet with a click on whatever is now under it.
   const touched = useRef(false);
+  useShieldOnChange(title);
+  const leave = { title: action ? 'Cancel' : 'Done', onPress: onCancel ?? close };
   return (
     <>
       <Pressable
         aria-hidden
         tabIndex={-1}
         onPressIn={() => (touched.current = true)}
-        onPress={() => touched.current && (hasFields ? Keyboard.dismiss() : close())}
+        onPress={(event) => {
+          if (!touched.current) return;
+          noteTap(event);
+          if (hasFields) Keyboard.dismiss();
+          else close();
+        }}
         style={[layout.fill, { minHeight: top + space.l }]}
       />
       <View style={[layout.phone, styles.sheet, { paddingBottom: bottom }]}>
@@ -36,7 +47,7 @@ export function Sheet({ title, action, hasFields, onCancel, children }: Props): 
           <Text role="heading" preset="heading" numberOfLines={2} style={layout.fill}>
             {title}
           </Text>
-          <Button kind="plain" title={action ? 'Cancel' : 'Done'} onPress={onCancel ?? close} />
+          {!cancelLast && <Button kind="plain" {...leave} />}
         </View>
         <ScrollView
           style={styles.scroller}
@@ -46,7 +57,12 @@ export function Sheet({ title, action, hasFields, onCancel, children }: Props): 
         >
           {children}
         </ScrollView>
-        {action && <View style={styles.action}>{action}</View>}
+        {action && (
+          <View style={styles.action}>
+            {action}
+            {cancelLast && <Button {...leave} />}
+          </View>
+        )}
       </View>
     </>
   );
@@ -59,8 +75,14 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.l },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TARGET + 2 * space.s,
+    padding: space.s,
+    paddingLeft: space.l,
+  },
   scroller: { flexGrow: 0 },
   content: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.m },
-  action: { padding: space.l, paddingTop: space.s },
+  action: { padding: space.l, paddingTop: space.s, gap: space.m },
 });

@@ -6,17 +6,22 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { noteTap } from './secondTap';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** Everything that can be tapped: a button unless told otherwise, and dimmed while pressed. */
-export function Tap({ style, disabled, ...rest }: Props): ReactElement {
+export function Tap({ style, disabled, onPress, ...rest }: Props): ReactElement {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => {
+        noteTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
 import { layout } from './layout';
+import { noteTap } from './secondTap';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -10,18 +11,26 @@ interface Props {
   text: string;
   danger?: boolean;
   actions?: { title: string; onPress: () => void }[];
+  onDismiss?: () => void;
 }
 
-/** Taps on its words go through to the screen, so it never blocks the next edit. */
-export function Toast({ text, danger, actions }: Props): ReactElement {
+/** A tap on its words puts it away, and never reaches what it hides. */
+export function Toast({ text, danger, actions, onDismiss }: Props): ReactElement {
   useAnnouncement(text);
   return (
     <View role="alert" style={[styles.toast, danger && styles.danger]}>
-      <View style={[layout.fill, layout.untouchable, styles.words]}>
+      <Pressable
+        tabIndex={-1}
+        onPress={(event) => {
+          noteTap(event);
+          onDismiss?.();
+        }}
+        style={[layout.fill, styles.words]}
+      >
         <Text preset="caption" colour={colours.white}>
           {text}
         </Text>
-      </View>
+      </Pressable>
       {actions?.map((action, index) => (
         <Tap key={index} onPress={action.onPress} style={styles.action}>
           <Text preset="label" colour={colours.white}>
@@ -36,7 +45,8 @@ export function Toast({ text, danger, actions }: Props): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     ...layout.row,
-    pointerEvents: 'box-none',
+    gap: 0,
+    pointerEvents: 'auto',
     margin: space.s,
     borderRadius: radius.control,
     backgroundColor: colours.ink,

@@ -55,7 +55,7 @@ export function BandMenu({
       {step === 'delete' && (
         <ConfirmSheet
           question="Delete this band?"
-          consequence={`“${name}” will be gone for good${weave}.`}
+          consequence={`“${name}” will be deleted${weave}.`}
           confirm="Delete"
           onConfirm={() => finishWith(deleteBand(bandId))}
         />
