@@ -58,6 +58,27 @@ test('a pick held at the edge scrolls the table to its end', async ({ app }) => 
   await expect.poll(async () => (await designOf(app)).packs[0].turns).toBe('F'.repeat(79) + 'B');
 });
 
+test('a finger that rests on the last card in view moves nothing', async ({ app }) => {
+  await app.edit(randomBand(1, { cards: 20, packs: 2, picks: 4 }));
+  const finger = await fingerOn(app, 'Select card 8');
+  await finger.hold();
+  await finger.moveBy(5, 0);
+  await finger.hold();
+  await finger.lift();
+  await expect(app.control('Select card 8, selected')).toBeVisible();
+  await expect(app.control('Undo')).toBeDisabled();
+});
+
+test('a card dropped on the last one in view lands there', async ({ app }) => {
+  await app.edit(randomBand(1, { cards: 20, packs: 2, picks: 4 }));
+  const finger = await fingerOn(app, 'Select card 1');
+  await finger.hold();
+  await finger.moveBy(7 * 44, 0);
+  await finger.hold();
+  await finger.lift();
+  await expect.poll(async () => (await designOf(app)).cards[7].id).toBe('card0');
+});
+
 test('a swipe over the cells scrolls and edits nothing', async ({ app }) => {
   await app.edit(randomBand(1, { cards: 40, packs: 2, picks: 4 }));
   const finger = await fingerOn(app, 'Card 7 hole B');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '@/shared/theme/tokens';
 
@@ -9,8 +9,15 @@ interface Props {
 
 /** Mounts little more than a screenful, since each row reads and draws its band. */
 export function BandList({ bandIds, renderBand }: Props): ReactElement {
+  const list = useRef<FlatList<string>>(null);
+  // The band that was just made or changed comes first, which may be far above the view.
+  const [newest] = bandIds;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newest]);
   return (
     <FlatList
+      ref={list}
       data={bandIds}
       keyExtractor={(id) => id}
       renderItem={({ item }) => renderBand(item)}

@@ -5,8 +5,12 @@ import type { ScrollWindow } from '../ui/useScrollWindow';
 
 // A swipe starts moving sooner than this, so it scrolls and never reorders.
 const HOLD_MS = 250;
-const EDGE = 40;
-const FASTEST_SCROLL = 24;
+// A resting finger trembles by less than this.
+const TREMBLE = 8;
+// Narrower than half a handle, so that the last one in view can be dropped on.
+const EDGE = 14;
+// At the edge the scroll waits, then gathers speed, so that a drop there lands where it was aimed.
+const SCROLL = { tickMs: 16, waitTicks: 25, gain: 0.2, fastest: 24 };
 
 export interface Drag {
   from: number;
@@ -28,7 +32,8 @@ export function useDragToReorder(
 ): Reordering {
   const [drag, setDrag] = useState<Drag | null>(null);
   // `at` is the finger's place in the viewport, and `origin` the viewport's place on the screen.
-  const finger = useRef({ from: 0, at: 0, origin: 0, dragged: false });
+  const finger = useRef({ from: 0, at: 0, origin: 0, moved: false, dragged: false });
+  const ticksAtEdge = useRef(0);
 
   const indexUnderFinger = (): number => {
     const at = clamp(finger.current.at, 0, strip.viewport - 1);
@@ -40,16 +45,18 @@ export function useDragToReorder(
   };
 
   const scrollAtEdges = useEffectEvent(() => {
-    const { at } = finger.current;
-    const depth = Math.min(0, at - EDGE) + Math.max(0, at - strip.viewport + EDGE);
-    if (depth === 0) return;
-    strip.scrollTo(strip.offset() + clamp(depth / 3, -FASTEST_SCROLL, FASTEST_SCROLL));
+    const { at, moved } = finger.current;
+    const way = Number(at > strip.viewport - EDGE) - Number(at < EDGE);
+    ticksAtEdge.current = moved && way !== 0 ? ticksAtEdge.current + 1 : 0;
+    const speed = clamp((ticksAtEdge.current - SCROLL.waitTicks) * SCROLL.gain, 0, SCROLL.fastest);
+    if (speed === 0) return;
+    strip.scrollTo(strip.offset() + way * speed);
     follow();
   });
   const dragging = drag !== null;
   useEffect(() => {
     if (!dragging) return;
-    const timer = setInterval(scrollAtEdges, 16);
+    const timer = setInterval(scrollAtEdges, SCROLL.tickMs);
     return () => clearInterval(timer);
   }, [dragging]);
 
@@ -59,7 +66,8 @@ export function useDragToReorder(
       // Column handles sit in a fixed viewport; row handles are part of the scrolled content.
       const at = horizontal ? event.x : event.y - strip.offset();
       const origin = (horizontal ? event.absoluteX : event.absoluteY) - at;
-      finger.current = { from: 0, at, origin, dragged: false };
+      finger.current = { from: 0, at, origin, moved: false, dragged: false };
+      ticksAtEdge.current = 0;
       finger.current.from = indexUnderFinger();
     },
     onActivate() {
@@ -67,7 +75,10 @@ export function useDragToReorder(
       setDrag({ from, to: from });
     },
     onUpdate(event) {
-      finger.current.at = (horizontal ? event.absoluteX : event.absoluteY) - finger.current.origin;
+      const at = (horizontal ? event.absoluteX : event.absoluteY) - finger.current.origin;
+      finger.current.moved ||= Math.abs(at - finger.current.at) > TREMBLE;
+      if (!finger.current.moved) return;
+      finger.current.at = at;
       follow();
     },
     onDeactivate({ canceled }) {

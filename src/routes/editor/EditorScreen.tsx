@@ -7,8 +7,10 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Focus } from '@/components/ui/useScrollWindow';
 import { redo, undo } from '@/shared/store/editActions';
+import { toastHidden } from '@/shared/store/noticesSlice';
 import { historyOf } from '@/shared/store/undoSlice';
 import { space } from '@/shared/theme/tokens';
+import type { DesignChange } from '@/shared/weaving/designChange';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import { flaggedPacks } from '@/shared/weaving/twist';
 import { flagSummary } from '@/shared/words/editorTwist';
@@ -40,6 +42,25 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
   const [pick, setPick] = useSelection(picksPerRepeat(band.design));
   // Every hole starts in colour 1, so the first tap should paint something else.
   const [colourId, setColourId] = useState(band.design.palette[1]?.id);
+  const [shownPack, setShownPack] = useState<Focus>();
+
+  const turnTo = (next: Segment): void => {
+    dispatch(toastHidden());
+    setShownPack(undefined);
+    setSegment(next);
+  };
+  const show = (change: DesignChange | null): void => {
+    if (!change) return;
+    const { colourId, cardIndex, pickIndex, packIndex } = change;
+    const inThreading = cardIndex !== undefined || colourId !== undefined;
+    // A card that changed pack may show in both, and then the weaver stays where they are.
+    const staysInTurning = segment === 'Turning' && pickIndex !== undefined;
+    setSegment(inThreading && !staysInTurning ? 'Threading' : 'Turning');
+    if (colourId !== undefined) setColourId(colourId);
+    if (cardIndex !== undefined) setCard({ index: cardIndex });
+    if (pickIndex !== undefined) setPick({ index: pickIndex });
+    if (packIndex !== undefined) setShownPack({ index: packIndex });
+  };
 
   const flagged = flaggedPacks(band.design.packs, limit);
   const warning = flagged.length > 0 ? flagSummary(flagged) : null;
@@ -55,13 +76,13 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
             icon="undo"
             name="Undo"
             disabled={!canUndo}
-            onPress={() => dispatch(undo(bandId))}
+            onPress={() => show(dispatch(undo(bandId)))}
           />
           <IconButton
             icon="redo"
             name="Redo"
             disabled={!canRedo}
-            onPress={() => dispatch(redo(bandId))}
+            onPress={() => show(dispatch(redo(bandId)))}
           />
         </>
       }
@@ -70,7 +91,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
         <Segmented<Segment>
           role="tab"
           selected={segment}
-          onSelect={setSegment}
+          onSelect={turnTo}
           options={[
             { value: 'Threading', title: 'Threading' },
             {
@@ -93,10 +114,10 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
         />
       )}
       {segment === 'Turning' && (
-        <TurningView band={band} limit={limit} pick={pick} onPick={setPick} />
+        <TurningView band={band} limit={limit} pick={pick} shownPack={shownPack} onPick={setPick} />
       )}
       {segment === 'Preview' && (
-        <PreviewView band={band} flagged={flagged} onShowTwist={() => setSegment('Turning')} />
+        <PreviewView band={band} flagged={flagged} onShowTwist={() => turnTo('Turning')} />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ColourSheet } from '@/components/palette/ColourSheet';
 import { PaletteBar } from '@/components/palette/PaletteBar';
 import { Overlay } from '@/components/ui/Overlay';
-import { editDesign, type Edit } from '@/shared/store/editActions';
+import { editDesign, removeFromDesign } from '@/shared/store/editActions';
 import { newId } from '@/shared/store/ids';
 import { unusedYarn } from '@/shared/weaving/colours';
 import { putColour, removeColour, withRoomForColour } from '@/shared/weaving/paletteEdits';
@@ -25,8 +25,14 @@ export function Palette({ band, selected, onSelect }: Props): ReactElement {
     if (!dispatch(editDesign(band.id, withRoomForColour))) return;
     setEditing({ id: newId(), hex: unusedYarn(palette.map(({ hex }) => hex)), label: '' });
   };
-  const closeAfter = (edit: Edit): void => {
-    if (dispatch(editDesign(band.id, edit))) setEditing(null);
+  const save = (colour: Colour): void => {
+    if (dispatch(editDesign(band.id, (old) => putColour(old, colour)))) setEditing(null);
+    onSelect(colour.id);
+  };
+  const remove = (colour: Colour): void => {
+    const text = `Removed colour ${palette.indexOf(colour) + 1}.`;
+    if (dispatch(removeFromDesign(band.id, (old) => removeColour(old, colour.id), text)))
+      setEditing(null);
   };
 
   return (
@@ -43,11 +49,8 @@ export function Palette({ band, selected, onSelect }: Props): ReactElement {
           <ColourSheet
             colour={editing}
             number={1 + (known ? palette.indexOf(editing) : palette.length)}
-            onSave={(colour) => {
-              closeAfter((old) => putColour(old, colour));
-              onSelect(colour.id);
-            }}
-            onRemove={known ? () => closeAfter((old) => removeColour(old, editing.id)) : undefined}
+            onSave={save}
+            onRemove={known ? () => remove(editing) : undefined}
           />
         </Overlay>
       )}

@@ -26,10 +26,12 @@ interface Props {
   band: Band;
   limit: number;
   pick: Focus;
+  /** The pack that Undo or Redo has just changed. */
+  shownPack?: Focus;
   onPick: (pick: Focus) => void;
 }
 
-export function TurningView({ band, limit, pick, onPick }: Props): ReactElement {
+export function TurningView({ band, limit, pick, shownPack, onPick }: Props): ReactElement {
   const { design } = band;
   const dispatch = useAppDispatch();
   const tall = useScreen().height >= TALL_SCREEN;
@@ -43,6 +45,11 @@ export function TurningView({ band, limit, pick, onPick }: Props): ReactElement 
       design.packs.findIndex((pack) => packTwist(pack, limit).state === 'reverse'),
     ),
   }));
+  const [lastShown, setLastShown] = useState<Focus>();
+  if (shownPack && shownPack !== lastShown) {
+    setLastShown(shownPack);
+    setColumn(shownPack);
+  }
   const { report, balance, applyToAll, dismiss } = useBalancing(band, (index, through) => {
     setSheet(null);
     onPick({ index, through });

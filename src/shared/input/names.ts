@@ -1,5 +1,5 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
-import { LIMITS, Refusal, type Range } from '../weaving/limits';
+import { Refusal, type Range } from '../weaving/limits';
 
 // Spaces, the braille blank, and what fonts are told to draw as nothing.
 const SHOWS = /[^\s\u2800\p{Default_Ignorable_Code_Point}]/u;
@@ -20,10 +20,4 @@ export function readHex(typed: string): string {
   if (/^[0-9A-F]{3}$/.test(digits)) return `#${digits.replace(/./g, '$&$&')}`;
   if (/^[0-9A-F]{6}$/.test(digits)) return `#${digits}`;
   throw new Refusal('Enter six hex digits, such as #2F4F7F.');
-}
-
-export function copyName(name: string): string {
-  const suffix = ' copy';
-  const kept = [...splitGraphemes(name)].slice(0, LIMITS.bandName.max - suffix.length);
-  return kept.join('') + suffix;
 }

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { keptAs } from '../failures/failureLog';
-import { copyName } from '../input/names';
+import { copyName } from '../input/copyName';
 import { newDesign } from '../weaving/newDesign';
 import type { Band, Design, WarpInput, WeaveSession } from '../weaving/types';
 import { newWarp } from '../weaving/warp';
@@ -54,7 +54,10 @@ export function createBand(name: string, cardCount: number, hexes: string[]): Th
 }
 
 export function duplicateBand({ name, design, warp }: Band): Thunk<string> {
-  return addBand(copyName(name), design, warp);
+  return (dispatch, getState) => {
+    const taken = Object.values(getState().library.summaries).map((summary) => summary.name);
+    return dispatch(addBand(copyName(name, taken), design, warp));
+  };
 }
 
 export function changeBand(

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { validDesign } from '../input/validBand';
+import { designChange, type DesignChange } from '../weaving/designChange';
 import { attempt, Refusal } from '../weaving/limits';
 import type { Design } from '../weaving/types';
 import { changeBand } from './bandActions';
@@ -40,9 +41,11 @@ export function editCards(bandId: string, edit: Edit): Thunk<Design | null> {
 }
 
 /** For an edit that removes work: it says so, and offers Undo. */
-export function removeFromDesign(bandId: string, edit: Edit, text: string): Thunk {
+export function removeFromDesign(bandId: string, edit: Edit, text: string): Thunk<Design | null> {
   return (dispatch) => {
-    if (dispatch(editDesign(bandId, edit))) dispatch(offerUndo(text, undo(bandId)));
+    const design = dispatch(editDesign(bandId, edit));
+    if (design) dispatch(offerUndo(text, undo(bandId)));
+    return design;
   };
 }
 
@@ -62,22 +65,25 @@ export function amendDesign(bandId: string, edit: Edit): Thunk {
   };
 }
 
-export function undo(bandId: string): Thunk {
+/** Undo and Redo give what they changed, so that it can be shown. */
+export function undo(bandId: string): Thunk<DesignChange | null> {
   return (dispatch, getState) => {
     const { past, future } = historyOf(getState().undo, bandId);
-    if (past.length === 0) return;
+    if (past.length === 0) return null;
     const undone = designIn(getState(), bandId);
     dispatch(historyChanged({ bandId, past: past.slice(0, -1), future: [undone, ...future] }));
     dispatch(changeBand(bandId, { design: past[past.length - 1] }));
+    return designChange(undone, past[past.length - 1]);
   };
 }
 
-export function redo(bandId: string): Thunk {
+export function redo(bandId: string): Thunk<DesignChange | null> {
   return (dispatch, getState) => {
     const { past, future } = historyOf(getState().undo, bandId);
-    if (future.length === 0) return;
+    if (future.length === 0) return null;
     const current = designIn(getState(), bandId);
     dispatch(historyChanged({ bandId, past: [...past, current], future: future.slice(1) }));
     dispatch(changeBand(bandId, { design: future[0] }));
+    return designChange(current, future[0]);
   };
 }

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { anyBand } from '../../../testing/arbitraries';
-import { bandTurning, NOW } from '../../../testing/bands';
+import { openedStore, settled } from '../../../testing/openedStore';
 import { createMemoryRepository } from '../storage/memoryRepository';
 import { balanceInFewestPicks, balanceKeepingPattern, balancePack } from '../weaving/balance';
 import { assignCard, deletePack } from '../weaving/packEdits';
 import { addPick } from '../weaving/pickEdits';
-import { goToPick, startSession } from '../weaving/session';
+import { goToPick } from '../weaving/session';
 import { changeBand, createBand, deleteBand, duplicateBand, loadBand } from './bandActions';
 import { editCards, editDesign, redo, undo } from './editActions';
 import { acceptUndo } from './noticesSlice';
@@ -14,27 +14,7 @@ import { changeSettings } from './settingsSlice';
 import { openStore, retrySaving } from './store';
 import { changeWeave, finishWeave, openWeave } from './weaveActions';
 
-const settled = () => new Promise(setImmediate);
 const next = changeWeave('band', (session) => goToPick(session, session.currentPick + 1));
-
-async function opened(band = bandTurning('FFB', 'BFF')) {
-  const repository = createMemoryRepository();
-  await repository.saveBand(band);
-  await repository.saveSession(startSession(band, NOW));
-  const { dispatch, getState } = await openStore(repository);
-  await dispatch(loadBand('band'));
-  const shown = () => {
-    const { library, settings } = getState();
-    return { bands: library.bands, sessions: library.sessions, settings };
-  };
-  const stored = async () => {
-    const fresh = await openStore(repository);
-    for (const { id } of await repository.listBands()) await fresh.dispatch(loadBand(id));
-    const { library, settings } = fresh.getState();
-    return { bands: library.bands, sessions: library.sessions, settings };
-  };
-  return { repository, dispatch, getState, shown, stored, band };
-}
 
 it.each([
   ['a new band', () => createBand('New', 4, ['#000000', '#FFFFFF'])],
@@ -46,7 +26,7 @@ it.each([
   ['Finish', () => finishWeave('band')],
   ['a setting', () => changeSettings({ twistLimit: 7 })],
 ])('keeps %s that failed to save, until Retry saves it', async (_, action) => {
-  const { repository, dispatch, getState, shown, stored, band } = await opened();
+  const { repository, dispatch, getState, shown, stored, band } = await openedStore();
   repository.failNextWrite();
   dispatch(action(band));
   await settled();
@@ -68,7 +48,7 @@ it('refuses an edit that would break the band, and says why', async () => {
 });
 
 it('saves a weave after the new band that failed to save before it', async () => {
-  const { repository, dispatch, getState, shown, stored } = await opened();
+  const { repository, dispatch, getState, shown, stored } = await openedStore();
   repository.failNextWrite();
   dispatch(openWeave(dispatch(createBand('New', 4, ['#000000', '#FFFFFF']))));
   await settled();
@@ -77,7 +57,7 @@ it('saves a weave after the new band that failed to save before it', async () =>
 });
 
 it('lets no pending save bring a deleted band back', async () => {
-  const { repository, dispatch, getState } = await opened();
+  const { repository, dispatch, getState } = await openedStore();
   repository.failNextWrite();
   dispatch(editDesign('band', addPick));
   dispatch(next);
@@ -88,15 +68,33 @@ it('lets no pending save bring a deleted band back', async () => {
   expect(getState().notices.saveFailed).toBe(false);
 });
 
+it.each([
+  ['an edit', editDesign('band', addPick)],
+  ['Next', next],
+  ['a deletion', deleteBand('band')],
+])('lets no slow read take back %s made meanwhile', async (_, action) => {
+  const { repository, band } = await openedStore();
+  const { dispatch, getState } = await openStore(repository);
+  const { promise, resolve } = Promise.withResolvers();
+  vi.spyOn(repository, 'getBand').mockReturnValueOnce(promise);
+  const slowRead = dispatch(loadBand('band'));
+  await dispatch(loadBand('band'));
+  dispatch(action);
+  const { library } = getState();
+  resolve(band);
+  await slowRead;
+  expect(getState().library).toEqual(library);
+});
+
 it('counts every one of 200 taps on Next', async () => {
-  const { repository, dispatch } = await opened();
+  const { repository, dispatch } = await openedStore();
   for (let tap = 0; tap < 200; tap++) dispatch(next);
   await settled();
   expect((await repository.getSession('band')).currentPick).toBe(201);
 });
 
 it('brings a finished weave back', async () => {
-  const { dispatch, stored } = await opened();
+  const { dispatch, stored } = await openedStore();
   dispatch(next);
   dispatch(finishWeave('band'));
   dispatch(acceptUndo());
@@ -105,7 +103,7 @@ it('brings a finished weave back', async () => {
 });
 
 it('gives a duplicate no weave, and none of the later edits', async () => {
-  const { dispatch, stored, band } = await opened();
+  const { dispatch, stored, band } = await openedStore();
   const id = dispatch(duplicateBand(band));
   dispatch(editDesign('band', addPick));
   await settled();
@@ -115,7 +113,7 @@ it('gives a duplicate no weave, and none of the later edits', async () => {
 });
 
 it('explains a refusal and a vanished pack', async () => {
-  const { dispatch, getState } = await opened();
+  const { dispatch, getState } = await openedStore();
   for (const card of [2, 3]) dispatch(editCards('band', (old) => assignCard(old, card, 'pack0')));
   expect(getState().notices.toast.text).toBe('Pack 2 had no cards left, so it was removed.');
   dispatch(editDesign('band', (old) => deletePack(old, 'pack0')));
@@ -127,7 +125,7 @@ it('undoes and redoes each kind of Balance as one step', async () => {
   const plans = [(old) => balancePack(old, 'pack0'), balanceKeepingPattern, balanceInFewestPicks];
   await fc.assert(
     fc.asyncProperty(anyBand(), fc.constantFrom(...plans), async (band, plan) => {
-      const { dispatch, shown } = await opened(band);
+      const { dispatch, shown } = await openedStore(band);
       const balanced = dispatch(editDesign('band', (old) => plan(old).design));
       dispatch(undo('band'));
       expect(shown().bands.band.design).toEqual(band.design);
