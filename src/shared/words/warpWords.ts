@@ -8,6 +8,6 @@ export function overrunNote(warp: WarpInput, totalPicks: number, units: Units): 
   const length = `${lengthOfPicks(totalPicks, warp, units)} ${units}`;
   return (
     `Whole repeats outrun this warp: ${totalPicks} picks make a band of ${length}. ` +
-    `Stop after pick ${lastPick}, or make that the band length.`
+    `Stop after pick ${lastPick}, or warp for ${length}.`
   );
 }
