@@ -41,6 +41,9 @@ export function App(): ReactElement {
     NotoSans_600SemiBold,
     Literata_600SemiBold,
   });
+  useEffect(() => {
+    if (fontError) keepFailure('Loading the fonts', fontError);
+  }, [fontError]);
   const [opening, setOpening] = useState<Opening>(null);
   const waiting = opening === null;
   useEffect(() => {

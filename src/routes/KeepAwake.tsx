@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import pLimit from 'p-limit';
 import { useEffect } from 'react';
+import { keptAs } from '@/shared/failures/failureLog';
 
 const TAG = 'in front';
 const inTurn = pLimit(1);
@@ -10,12 +11,11 @@ let holders = 0;
 
 function changeHolders(by: 1 | -1): void {
   holders += by;
-  // A refusal only lets the screen sleep, as it does in every other app.
-  const ignore = (): void => {};
   void inTurn(async () => {
     // Android keeps a tag that was released with no activity, and then never sets the flag again.
-    await deactivateKeepAwake(TAG).catch(ignore);
-    if (holders > 0) await activateKeepAwakeAsync(TAG).catch(ignore);
+    // A browser refuses to release a tag that is not held, which is no failure.
+    await deactivateKeepAwake(TAG).catch(() => undefined);
+    if (holders > 0) await activateKeepAwakeAsync(TAG).catch(keptAs('Keeping the screen on'));
   });
 }
 
