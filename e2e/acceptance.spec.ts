@@ -1,5 +1,5 @@
-import { bandFromDraft, bandTurning, NOW } from '../testing/bands';
-import { goToPick, startSession } from '../src/shared/weaving/session';
+import { bandFromDraft, bandTurning } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { expect, test } from './app';
 import { stitchesIn } from './stitchesIn';
 
@@ -109,7 +109,7 @@ test('check 9: three taps on Next draw four rows, the newest at the fell', async
 
 test('check 12: a deleted band leaves Bands and Weave', async ({ app }) => {
   const band = bandTurning('FFFF');
-  await app.openWith({ bands: [band], sessions: [goToPick(startSession(band, NOW), 5)] });
+  await app.openWith({ bands: [band], sessions: [weaveAt(band, 5)] });
   await app.tap('Weave');
   await expect(app.control('Continue pick 5')).toBeVisible();
   await app.tap('Bands', 'Options for Test', 'Delete');

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { goToPick, startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW, randomBand } from '../testing/bands';
+import { bandTurning, randomBand } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { SMALL_PHONE } from '../testing/chromium';
 import { expect, test } from './app';
 
@@ -9,7 +9,7 @@ band.warp.lengthCm = 100;
 const many = randomBand(1, { cards: 20, packs: 14, picks: 60 }, 'many');
 const contents = {
   bands: [band, many],
-  sessions: [goToPick(startSession(band, NOW), 18), goToPick(startSession(many, NOW), 300)],
+  sessions: [weaveAt(band, 18), weaveAt(many, 300)],
 };
 
 /** The taps that lead from each screen or sheet to the next. */

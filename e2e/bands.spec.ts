@@ -1,5 +1,5 @@
-import { goToPick, startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW } from '../testing/bands';
+import { bandTurning } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { expect, test } from './app';
 
 const band = { ...bandTurning('FFB'), updatedAt: '2020-03-04T12:00:00.000Z' };
@@ -14,7 +14,7 @@ test('bands are listed with their facts, the last edited first', async ({ app })
 });
 
 test('a rename is stored as typed and is no change to the pattern', async ({ app }) => {
-  await app.openWith({ bands: [band], sessions: [goToPick(startSession(band, NOW), 3)] });
+  await app.openWith({ bands: [band], sessions: [weaveAt(band, 3)] });
   let current = band.name;
   for (const name of [`Åse's "Brześć" / Ткань`, `'); DROP TABLE bands;--`, '../../x']) {
     await app.tap(`Options for ${current}`, 'Rename');
@@ -30,7 +30,7 @@ test('a rename is stored as typed and is no change to the pattern', async ({ app
 });
 
 test('a duplicate has no weave and is edited apart from its original', async ({ app }) => {
-  await app.openWith({ bands: [band], sessions: [startSession(band, NOW)] });
+  await app.openWith({ bands: [band], sessions: [weaveAt(band)] });
   await app.tap('Options for Test', 'Duplicate', 'Test copy', 'Add card', 'Go back');
   await expect(app.control(/^Test copy, 3 cards/)).toBeVisible();
   await expect(app.control(/^Test, 2 cards/)).toBeVisible();

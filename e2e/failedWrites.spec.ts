@@ -1,11 +1,11 @@
-import { goToPick, startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW } from '../testing/bands';
+import { bandTurning } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { expect, test } from './app';
 import { watchStorage } from './watchStorage';
 
 const band = bandTurning('FFFF');
 band.warp.lengthCm = 4;
-const contents = { bands: [band], sessions: [goToPick(startSession(band, NOW), 20)] };
+const contents = { bands: [band], sessions: [weaveAt(band, 20)] };
 const TO_LOOM = ['Weave', /^Continue/];
 const TO_SLIP = ['Test', 'Preview', 'Warp slip'];
 
@@ -45,7 +45,7 @@ const WRITES = {
   Next: [
     taps(...TO_LOOM, 'Next'),
     sees(TO_LOOM, 'Pick 2'),
-    { bands: [band], sessions: [startSession(band, NOW)] },
+    { bands: [band], sessions: [weaveAt(band)] },
   ],
   Back: [taps(...TO_LOOM, 'Back'), sees(TO_LOOM, 'Pick 19')],
   'a reversal': [

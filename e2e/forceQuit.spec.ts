@@ -1,7 +1,7 @@
 import { chromium, expect, test } from '@playwright/test';
 import { insertPick } from '../src/shared/weaving/pickEdits';
-import { startSession } from '../src/shared/weaving/session';
-import { bandTurning, LARGEST, NOW, randomBand, seeded } from '../testing/bands';
+import { bandTurning, LARGEST, randomBand, seeded } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { readDatabase } from '../testing/browserDatabase';
 import { launchOptions, PHONE } from '../testing/chromium';
 import { Driver } from '../testing/driver';
@@ -130,7 +130,7 @@ test(`${KILLS} kills at random moments lose at most the tap in flight`, async ({
   const random = seeded(KILLS);
   const band = randomBand(1, { ...LARGEST, picks: 190 });
   let browser = await launch(testInfo);
-  await browser.app.openWith({ bands: [band], sessions: [startSession(band, NOW)] });
+  await browser.app.openWith({ bands: [band], sessions: [weaveAt(band)] });
   let state = { design: band.design, pick: 1 };
   const outcomes = { kept: 0, lost: 0 };
 

@@ -1,5 +1,5 @@
-import { startSession } from '../src/shared/weaving/session';
-import { NOW, randomBand } from '../testing/bands';
+import { randomBand } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { Driver } from '../testing/driver';
 import { expect, test } from './app';
 import { watchStorage } from './watchStorage';
@@ -40,7 +40,7 @@ for (const [kind, { reach, taps, count }] of Object.entries(SAVES)) {
     // Not the fixture, since expo-sqlite's worker reports some of the refusals as errors.
     const app = new Driver(page);
     const storage = await watchStorage(page);
-    const contents = { bands: [band], sessions: [startSession(band, NOW)] };
+    const contents = { bands: [band], sessions: [weaveAt(band)] };
     await app.openWith(contents);
     await app.tap(...reach);
     let room = 0;

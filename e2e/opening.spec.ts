@@ -1,12 +1,12 @@
-import { goToPick, startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW } from '../testing/bands';
+import { bandTurning } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { databaseOf, readDatabase, replaceDatabase } from '../testing/browserDatabase';
 import { Driver } from '../testing/driver';
 import { expect, test } from './app';
 import { watchStorage } from './watchStorage';
 
 const band = bandTurning('FFFF');
-const sessions = [goToPick(startSession(band, NOW), 12)];
+const sessions = [weaveAt(band, 12)];
 
 /** Runs in SQLite's worker, which alone can write the file while the app is open. */
 function mendAtNextOpening(base64) {

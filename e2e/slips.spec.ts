@@ -1,5 +1,5 @@
-import { goToPick, startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW, randomBand } from '../testing/bands';
+import { bandTurning, randomBand } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { SMALL_PHONE } from '../testing/chromium';
 import { expect, test } from './app';
 
@@ -30,7 +30,7 @@ test('a slip on Go skips no pick, and a quick tap elsewhere or a key counts', as
 });
 
 test('Delete is confirmed in another place, and can be taken back', async ({ app }) => {
-  await app.openWith({ bands: [band], sessions: [goToPick(startSession(band, NOW), 3)] });
+  await app.openWith({ bands: [band], sessions: [weaveAt(band, 3)] });
   const before = await app.stored();
   await app.tap('Options for Test');
   const asked = await app.control('Delete').boundingBox();

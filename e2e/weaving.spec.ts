@@ -1,9 +1,9 @@
-import { goToPick, startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW, randomBand } from '../testing/bands';
+import { bandTurning, randomBand } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { SMALL_PHONE } from '../testing/chromium';
 import { expect, test } from './app';
 
-const at = (band, pick) => goToPick(startSession(band, NOW), pick);
+const at = (band, pick) => weaveAt(band, pick);
 const ofLength = (band, lengthCm) => ({ ...band, warp: { ...band.warp, lengthCm } });
 const storedPick = async (app) => (await app.stored()).sessions[0]?.currentPick;
 const ffff = bandTurning('FFFF');

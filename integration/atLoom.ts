@@ -1,5 +1,5 @@
-import { goToPick, startSession } from '@/shared/weaving/session';
-import { bandTurning, NOW } from '../testing/bands';
+import { bandTurning } from '../testing/bands';
+import { weaveAt } from '../testing/weaves';
 import { phone } from './phone';
 
 export const resume = (pick) => phone.tap('Weave', new RegExp(`^Continue pick ${pick}\\b`));
@@ -7,6 +7,6 @@ export const resume = (pick) => phone.tap('Weave', new RegExp(`^Continue pick ${
 /** Opens the loom on a band whose one pack always turns forward. */
 export async function atLoom(pick) {
   const band = bandTurning('FFFF');
-  await phone.launchWith({ bands: [band], sessions: [goToPick(startSession(band, NOW), pick)] });
+  await phone.launchWith({ bands: [band], sessions: [weaveAt(band, pick)] });
   await resume(pick);
 }

@@ -21,7 +21,7 @@ export function bandFromDraft(draft, id = 'band') {
     slant,
     packId: packs[pack].id,
   }));
-  const design = { palette, cards, packs };
+  const design = { palette, cards, packs, reverseForMe: 'off' };
   return { id, name: draft.name, design, warp: newWarp(10), createdAt: NOW, updatedAt: NOW };
 }
 

@@ -3,6 +3,9 @@ import { whole } from './names';
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'img', 'heading', 'textbox'];
 
+/** Preview's main button, whether or not a weave is under way. */
+export const TO_LOOM = /^(Start weaving|Continue pick \d+)$/;
+
 /** Works the app as a person does: by the names of its controls. */
 export class Driver {
   constructor(page, url = '/') {
@@ -75,7 +78,7 @@ export class Driver {
 
   async weave(band, session?) {
     await this.edit(band, 'Preview', session ? [session] : []);
-    await this.tap('Start weaving');
+    await this.tap(TO_LOOM);
   }
 
   async createBand(name, cards) {

@@ -1,8 +1,8 @@
 import { createMemoryRepository } from '../src/shared/storage/memoryRepository';
 import { loadBand } from '../src/shared/store/bandActions';
 import { openStore } from '../src/shared/store/store';
-import { startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW } from './bands';
+import { bandTurning } from './bands';
+import { weaveAt } from './weaves';
 
 export const settled = () => new Promise(setImmediate);
 
@@ -10,7 +10,7 @@ export const settled = () => new Promise(setImmediate);
 export async function openedStore(band = bandTurning('FFB', 'BFF')) {
   const repository = createMemoryRepository();
   await repository.saveBand(band);
-  await repository.saveSession(startSession(band, NOW));
+  await repository.saveSession(weaveAt(band));
   const { dispatch, getState } = await openStore(repository);
   await dispatch(loadBand('band'));
   const shown = () => {

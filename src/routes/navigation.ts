@@ -3,7 +3,6 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { PatternChange } from '@/shared/weaving/session';
 
 export type TabRoutes = { Bands: undefined; Weave: undefined; Settings: undefined };
 
@@ -11,7 +10,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Editor: { bandId: string };
   WarpSlip: { bandId: string };
-  Loom: { bandId: string; change: PatternChange | null };
+  Loom: { bandId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

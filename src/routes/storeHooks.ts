@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { loadBand } from '@/shared/store/bandActions';
 import type { Dispatch, State } from '@/shared/store/store';
-import type { Band, WeaveSession } from '@/shared/weaving/types';
+import type { Band } from '@/shared/weaving/types';
+import type { WeaveSession } from '@/shared/weaving/weaveTypes';
 
 export const useAppDispatch = useDispatch.withTypes<Dispatch>();
 export const useAppSelector = useSelector.withTypes<State>();

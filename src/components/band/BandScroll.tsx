@@ -14,6 +14,7 @@ const CELL_SIZES = { min: 5, max: 28 };
 
 interface Props {
   cloth: Cloth;
+  firstPick?: number;
   picks: number;
   width: number;
   height: number;
@@ -22,13 +23,15 @@ interface Props {
 }
 
 /** A whole band, picks going up: fitted to the box if that leaves it legible, else scrolling. */
-export function BandScroll({ cloth, picks, width, height, ticks }: Props): ReactElement {
+export function BandScroll(props: Props): ReactElement {
+  const { cloth, firstPick = 1, picks, width, height, ticks } = props;
+  const before = firstPick - 1;
   const cards = cloth.cards.length;
   const fitted = clamp(cellFilling(height - 2 * space.s, picks), CELL_SIZES.min, CELL_SIZES.max);
   const cell = Math.min(fitted, (width - TICK_WIDTH - space.l) / cards);
   const row = rowHeightOf(cell);
   const scroller = useRef<ScrollViewInstance>(null);
-  const opensAt = picks - ticks[0];
+  const opensAt = picks + before - ticks[0];
   const half = Math.floor(height / row / 2);
   const focus = useMemo(
     () => ({ index: Math.max(0, opensAt - half + 1), through: opensAt + half }),
@@ -64,13 +67,19 @@ export function BandScroll({ cloth, picks, width, height, ticks }: Props): React
             const span = stripAt(strip, STRIP_PICKS, picks);
             return (
               <View key={strip} style={[styles.strip, { top: (picks - span.last) * row }]}>
-                <Strip cloth={cloth} cell={cell} {...span} />
+                <Strip
+                  cloth={cloth}
+                  cell={cell}
+                  first={before + span.first}
+                  last={before + span.last}
+                  continues={span.continues}
+                />
               </View>
             );
           })}
         </View>
         {ticks.map((pick) => (
-          <Tick key={pick} pick={pick} y={(picks - pick + 0.5) * row} />
+          <Tick key={pick} pick={pick} y={(picks + before - pick + 0.5) * row} />
         ))}
       </View>
     </ScrollView>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Turn } from '@/shared/weaving/types';
-import { cardsPhrase, runsOf, shortPackName, TURN_WORDS } from '@/shared/words/counts';
+import { TURN_WORDS } from '@/shared/words/counts';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -9,16 +9,17 @@ import { Text } from '../ui/Text';
 /** How much a tile has room for. What it leaves out is in its name and in the pack's sheet. */
 export type Detail = 'roomy' | 'compact' | 'least';
 
-const WORDS_HEIGHTS = { roomy: 74, compact: 18, least: 2 };
+const WORDS_HEIGHTS = { roomy: 62, compact: 22, least: 4 };
 const NARROW = 100;
 const WIDE = 200;
 
 interface Props {
   name: string;
   turn: Turn;
-  changed: boolean;
-  cards: number[];
-  holes: string;
+  /** Such as "changed" or "reversed". */
+  note: string;
+  cards: string;
+  holes: string | null;
   ink: string;
   width: number;
   height: number;
@@ -26,33 +27,27 @@ interface Props {
 }
 
 export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
-  const { name, turn, changed, cards, holes, ink, width, height, detail } = props;
-  const size = Math.min(height - WORDS_HEIGHTS[detail], width * (width < NARROW ? 0.55 : 0.48));
+  const { name, turn, note, cards, holes, ink, width, height, detail } = props;
+  const size = Math.min(height - WORDS_HEIGHTS[detail], width * 0.42);
   const arrow = <Icon name={turn === 'F' ? 'up' : 'down'} size={size} colour={ink} weight={3.4} />;
+  const line = (text: string, preset: 'tag' | 'small'): ReactElement => (
+    <Text preset={preset} colour={ink} numberOfLines={1} style={layout.centredText}>
+      {text}
+    </Text>
+  );
 
   if (detail === 'roomy') {
     return (
       <>
-        <Text preset="tag" colour={ink} numberOfLines={1}>
-          {changed ? `${name} · changed` : name}
-        </Text>
+        {line(note ? `${name} · ${note}` : name, 'tag')}
         <View style={styles.turn}>
           {arrow}
-          <View>
-            <Text preset={width > WIDE ? 'large' : 'cell'} colour={ink}>
-              {TURN_WORDS[turn]}
-            </Text>
-            <Text preset="small" colour={ink}>
-              On top
-            </Text>
-            <Text preset="large" colour={ink}>
-              {holes}
-            </Text>
-          </View>
+          <Text preset={width > WIDE ? 'large' : 'cell'} colour={ink}>
+            {TURN_WORDS[turn]}
+          </Text>
         </View>
-        <Text preset="small" colour={ink} numberOfLines={2} style={layout.centredText}>
-          {cardsPhrase(cards)}
-        </Text>
+        {line(cards, 'tag')}
+        {holes !== null && line(`Now: ${holes}`, 'small')}
       </>
     );
   }
@@ -61,27 +56,12 @@ export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
       <View style={styles.turn}>
         {arrow}
         <View style={styles.beside}>
-          <Text preset="tag" colour={ink} numberOfLines={1}>
-            {shortPackName(name, detail === 'least' ? '' : 'P')}
-          </Text>
-          {/* A word, never the letter: beside the holes, B would read as hole B. */}
-          {width >= NARROW && height > 66 && (
-            <Text preset="tag" colour={ink}>
-              {TURN_WORDS[turn]}
-            </Text>
-          )}
-          {detail === 'compact' && (
-            <Text preset="small" colour={ink} numberOfLines={1}>
-              {holes}
-            </Text>
-          )}
+          {line(name, 'tag')}
+          {/* A word, never the letter, which would read as hole B. */}
+          {width >= NARROW && detail === 'compact' && line(TURN_WORDS[turn], 'tag')}
         </View>
       </View>
-      {detail === 'compact' && (
-        <Text preset="small" colour={ink} numberOfLines={1}>
-          {runsOf(cards).replaceAll(' ', width < NARROW ? '' : ' ')}
-        </Text>
-      )}
+      {detail === 'compact' && line(cards, 'small')}
     </>
   );
 });

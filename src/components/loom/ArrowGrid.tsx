@@ -1,71 +1,97 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, TARGET } from '@/shared/theme/tokens';
-import { clamp } from '@/shared/weaving/lists';
-import type { PackStep } from '@/shared/weaving/loom';
-import { pickByCard } from '@/shared/words/loomWords';
-import { layout, useScreen } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '@/shared/theme/tokens';
+import { range } from '@/shared/weaving/lists';
+import type { CardStanding, CardStep, Loom, PackState } from '@/shared/weaving/loom';
+import type { Pack } from '@/shared/weaving/types';
+import { topHolesPhrase } from '@/shared/words/loomWords';
+import { packLabels } from '@/shared/words/packLabels';
 import type { Detail } from './ArrowFace';
-import { PackArrow } from './PackArrow';
+import { CardLists } from './Deck';
+import { PackArrow, type Arrow } from './PackArrow';
 
-const GAP = 4;
-const READ_OUT_HEIGHT = 44;
-// The header, the pick number, a few rows of band, the twist rail and the buttons.
-const REST_OF_SCREEN = 376;
+const GAP = 3;
+const HEIGHTS = { roomy: { least: 132, most: 172 }, compact: { least: 66, most: 100 } };
+const LISTS_HEIGHT = 44;
+const LISTS_UP_TO = 6;
 
-function columnsFor(packs: number): number {
-  if (packs <= 4) return packs;
-  if (packs <= 6) return 3;
-  if (packs <= 8) return 4;
-  return packs <= 15 ? 5 : 6;
+interface Tiles {
+  width: number;
+  height: number;
+  detail: Detail;
+  /** Of all the rows. */
+  total: number;
 }
 
-interface Props {
-  steps: PackStep[];
-  onOpen: (packId: string) => void;
+/** The number of columns that gives the largest tiles in a box. */
+export function tilesIn(count: number, width: number, height: number): Tiles {
+  const choices = range(1, count).map((columns): Tiles => {
+    const rows = Math.ceil(count / columns);
+    const wide = Math.floor((width + GAP) / columns - GAP);
+    const room = Math.floor((height + GAP) / rows - GAP);
+    const roomy = count <= 2 && room >= HEIGHTS.roomy.least;
+    const high = Math.min(room, roomy ? HEIGHTS.roomy.most : HEIGHTS.compact.most);
+    const detail = roomy ? 'roomy' : high >= HEIGHTS.compact.least ? 'compact' : 'least';
+    return { width: wide, height: high, detail, total: rows * (high + GAP) - GAP };
+  });
+  // A second row has to earn its room, so that a few packs stay side by side.
+  const size = (tiles: Tiles): number =>
+    Math.min(tiles.width * 1.25, tiles.height) - tiles.total / 20;
+  return choices.reduce((best, tiles) => (size(tiles) > size(best) ? tiles : best));
 }
 
-/** Every arrow in view at once. Its size follows the pack count alone, so no pick ever moves it. */
-export function ArrowGrid({ steps, onOpen }: Props): ReactElement {
-  const screen = useScreen();
-  const { top, bottom } = useSafeAreaInsets();
-  const roomy = steps.length <= 2;
-  const columns = columnsFor(steps.length);
-  const rows = Math.ceil(steps.length / columns);
-  const room = screen.height - top - bottom - REST_OF_SCREEN - (roomy ? 0 : READ_OUT_HEIGHT);
-  const width = Math.floor((screen.width - 2 * space.m + GAP) / columns - GAP);
-  const tallest = roomy ? clamp(room - 100, 164, 184) : Math.min(100, width * 1.2);
-  const height = clamp(Math.floor(room / rows - GAP), TARGET, tallest);
-  const detail: Detail = roomy ? 'roomy' : height >= 66 ? 'compact' : 'least';
+/** The height in which every tile is still a thumb wide and high. */
+export function leastTilesHeight(count: number, width: number): number {
+  return Math.ceil(count / Math.floor((width + GAP) / (TARGET + GAP))) * (TARGET + GAP) - GAP;
+}
+
+export interface Arrows {
+  loom: Loom;
+  packs: Pack[];
+  steps: CardStep[];
+  /** How the cards stand before the turn. */
+  cards: CardStanding[];
+  states?: PackState[];
+  onOpen?: (packId: string) => void;
+}
+
+/** One for each pack, or two on a pick that was woven before its cards were one pack. */
+function arrowsOf({ loom, packs, steps, cards, states }: Arrows): Arrow[] {
+  return loom.packs.flatMap(({ pack, cardNumbers: all }, packIndex) =>
+    [...new Set(all.map((number) => steps[number - 1].turn))].map((turn) => {
+      const cardNumbers = all.filter((number) => steps[number - 1].turn === turn);
+      return {
+        pack,
+        label: packLabels(packs)[packIndex],
+        turn,
+        changed: cardNumbers.some((number) => steps[number - 1].changed),
+        cardNumbers,
+        holes: topHolesPhrase(cardNumbers.map((number) => cards[number - 1])),
+        state: states?.[packIndex],
+      };
+    }),
+  );
+}
+
+/** Every arrow in view at once. Its size follows the packs and the room, so no pick ever moves it. */
+export function ArrowGrid(props: Arrows & { width: number; room: number }): ReactElement {
+  const { steps, width, room, onOpen } = props;
+  const arrows = arrowsOf(props);
+  const listed =
+    props.packs.length > 2 &&
+    props.packs.length <= LISTS_UP_TO &&
+    room - LISTS_HEIGHT >= HEIGHTS.compact.least;
+  const tiles = tilesIn(arrows.length, width, room - (listed ? LISTS_HEIGHT : 0));
   return (
-    <View style={styles.grid}>
-      <View style={layout.wrap}>
-        {steps.map((step) => (
-          <PackArrow
-            key={step.pack.id}
-            step={step}
-            width={width}
-            height={height}
-            detail={detail}
-            onOpen={onOpen}
-          />
+    <View>
+      <View style={styles.tiles}>
+        {arrows.map((arrow, index) => (
+          <PackArrow key={index} arrow={arrow} {...tiles} onOpen={onOpen} />
         ))}
       </View>
-      {!roomy && (
-        <ScrollView tabIndex={0} style={styles.readOut} contentContainerStyle={styles.words}>
-          <Text preset="cell" style={layout.centredText}>
-            {pickByCard(steps)}
-          </Text>
-        </ScrollView>
-      )}
+      {listed && <CardLists steps={steps} width={width} height={LISTS_HEIGHT} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { paddingHorizontal: space.m },
-  readOut: { flexGrow: 0, height: READ_OUT_HEIGHT },
-  words: { flexGrow: 1, justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP } });

@@ -1,30 +1,43 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, space } from '@/shared/theme/tokens';
-import { Button } from '../ui/Button';
+import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
 import { layout } from '../ui/layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
-interface Props {
-  atFirst: boolean;
-  atLast: boolean;
-  onNext: () => void;
-  onBack: () => void;
-  onJump: () => void;
+export interface Control {
+  title: string;
+  disabled?: boolean;
+  onPress: () => void;
 }
 
-/** Finish is never where Next was: one tap too many must not end the weave. */
-export function LoomControls({ atFirst, atLast, onNext, onBack, onJump }: Props): ReactElement {
+interface Props {
+  tools: Control[];
+  /** Spans the bottom and never moves. */
+  main: Control;
+  colour?: string;
+  low: boolean;
+}
+
+export function LoomControls({ tools, main, colour = colours.ink, low }: Props): ReactElement {
   return (
-    <View style={styles.controls}>
-      <View style={layout.row}>
-        <Button icon="back" title="Back" disabled={atFirst} onPress={onBack} style={layout.fill} />
-        <Button title="Jump to pick" onPress={onJump} style={layout.fill} />
+    <View style={[styles.controls, low && styles.low]}>
+      <View style={styles.tools}>
+        {tools.map(({ title, disabled, onPress }) => (
+          <Tap key={title} disabled={disabled} onPress={onPress} style={styles.tool}>
+            <Text preset="tag" numberOfLines={2} style={layout.centredText}>
+              {title}
+            </Text>
+          </Tap>
+        ))}
       </View>
-      <Tap disabled={atLast} onPress={onNext} style={styles.next}>
+      <Tap
+        disabled={main.disabled}
+        onPress={main.onPress}
+        style={[styles.main, { backgroundColor: colour, height: low ? TARGET : 62 }]}
+      >
         <Text preset="large" colour={colours.paper}>
-          Next
+          {main.title}
         </Text>
       </Tap>
     </View>
@@ -33,10 +46,15 @@ export function LoomControls({ atFirst, atLast, onNext, onBack, onJump }: Props)
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.m, paddingVertical: space.s, gap: space.s },
-  next: {
+  low: { paddingVertical: space.xs, gap: space.xs },
+  tools: { flexDirection: 'row', gap: 6 },
+  tool: {
     ...layout.centre,
-    height: 62,
-    borderRadius: radius.control,
-    backgroundColor: colours.ink,
+    ...layout.panel,
+    flex: 1,
+    height: TARGET,
+    paddingHorizontal: 2,
+    borderColor: colours.outline,
   },
+  main: { ...layout.centre, borderRadius: radius.control },
 });

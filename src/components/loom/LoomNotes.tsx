@@ -1,71 +1,88 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colours, space, TARGET } from '@/shared/theme/tokens';
-import type { PatternChange } from '@/shared/weaving/session';
+import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
 import { CardSetUpDiagram } from '../band/CardSetUp';
 import { Button } from '../ui/Button';
 import { layout, useHeight } from '../ui/layout';
-import { Note } from '../ui/Note';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
+import type { Control } from './LoomControls';
 
-const DIAGRAM_HEIGHTS = { min: 60, max: 140 };
-// The diagram's title, and under it the first row of the band.
-const AROUND_DIAGRAM = 64;
-
-interface Props {
-  pick: number;
-  total: number | null;
-  change: PatternChange | null;
-  onDismissChange: () => void;
-  onSetUp: () => void;
-  onAnotherRepeat: () => void;
-  onFinish: () => void;
-  /** The woven band, which gives up its room to the notes so that nothing below it moves. */
-  children: ReactNode;
+/** Something that the weaver should know about this pick, and what can be done about it. */
+export interface LoomNote {
+  headline: string;
+  detail?: string;
+  caution?: boolean;
+  actions: Control[];
 }
 
-export function LoomNotes(props: Props): ReactElement {
-  const { pick, total, change, onDismissChange, onSetUp, onAnotherRepeat, onFinish } = props;
+/** Room for a note's headline, one line of its detail and its buttons. */
+export const NOTE_HEIGHT = 98;
+
+function NoteCard({ headline, detail, caution, actions }: LoomNote): ReactElement {
+  useAnnouncement(`${headline}. ${detail ?? ''}`);
+  return (
+    <View style={[styles.note, caution && styles.caution]}>
+      <ScrollView tabIndex={0} nestedScrollEnabled style={styles.words}>
+        <View role="status">
+          <Text preset="cell">{headline}</Text>
+          {!!detail && <Text preset="caption">{detail}</Text>}
+        </View>
+      </ScrollView>
+      <View style={layout.row}>
+        {actions.map(({ title, onPress }) => (
+          <Button key={title} title={title} onPress={onPress} style={styles.action} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Their words scroll where room is short, and their buttons stay in view. */
+export function LoomNotes({ notes }: { notes: LoomNote[] }): ReactElement {
+  return (
+    <View style={styles.notes}>
+      {notes.map((note) => (
+        <NoteCard key={note.headline} {...note} />
+      ))}
+    </View>
+  );
+}
+
+const DIAGRAM_HEIGHTS = { min: 60, max: 140 };
+const TITLE_HEIGHT = 26;
+
+/** On pick 1, in whatever room the band's one row leaves. */
+export function SetUpOffer({ onPress }: { onPress: () => void }): ReactElement {
   const [height, onLayout] = useHeight(0);
-  const diagram = Math.min(DIAGRAM_HEIGHTS.max, height - AROUND_DIAGRAM);
+  const diagram = Math.min(DIAGRAM_HEIGHTS.max, height - TITLE_HEIGHT);
   return (
     <View onLayout={onLayout} style={layout.fill}>
-      <ScrollView style={styles.notes} contentContainerStyle={styles.content}>
-        {change && (
-          <Note
-            caution
-            headline="Pattern changed since last session"
-            detail={
-              change.clampedFrom
-                ? `You were on pick ${change.clampedFrom}; the band now ends at pick ${total}.`
-                : undefined
-            }
-            onDismiss={onDismissChange}
-          />
-        )}
-        {pick === total && (
-          <View style={layout.row}>
-            <Button title="Weave another repeat" onPress={onAnotherRepeat} style={layout.fill} />
-            <Button kind="primary" icon="check" title="Finish" onPress={onFinish} />
-          </View>
-        )}
-        {pick === 1 && (
-          <Tap aria-label="Card set-up" onPress={onSetUp} style={styles.setUp}>
-            <Text preset="tag" colour={colours.quiet} style={layout.centredText}>
-              Card set-up ›
-            </Text>
-            {diagram >= DIAGRAM_HEIGHTS.min && <CardSetUpDiagram height={diagram} />}
-          </Tap>
-        )}
-      </ScrollView>
-      {props.children}
+      {height >= TARGET && (
+        <Tap aria-label="Card set-up" onPress={onPress} style={styles.setUp}>
+          <Text preset="tag" colour={colours.quiet} style={layout.centredText}>
+            Card set-up ›
+          </Text>
+          {diagram >= DIAGRAM_HEIGHTS.min && <CardSetUpDiagram height={diagram} />}
+        </Tap>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notes: { flexGrow: 0 },
-  content: { paddingHorizontal: space.m, gap: space.xs },
+  notes: { flexShrink: 1, gap: space.xs },
+  note: {
+    flexShrink: 1,
+    gap: 2,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colours.sunken,
+  },
+  caution: { backgroundColor: colours.cautionWash },
+  words: { flexGrow: 0 },
+  action: { flexGrow: 1, flexShrink: 1 },
   setUp: { ...layout.panel, minHeight: TARGET, justifyContent: 'center', padding: space.xs },
 });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius } from '@/shared/theme/tokens';
-import type { PackStep } from '@/shared/weaving/loom';
+import type { PackState } from '@/shared/weaving/loom';
 import { isFlagged } from '@/shared/weaving/loomTwist';
-import { fullTurns, turnsPhrase } from '@/shared/words/counts';
+import type { Pack, Turn } from '@/shared/weaving/types';
+import { cardsPhrase, fullTurns, TURN_WORDS, turnsPhrase } from '@/shared/words/counts';
 import { twistName } from '@/shared/words/editorTwist';
-import { arrowName } from '@/shared/words/loomWords';
+import { standingWord } from '@/shared/words/loomTwistWords';
 import { TONE_INKS, TONE_WASHES } from '../twist/tones';
 import { layout } from '../ui/layout';
 import { Tap } from '../ui/Tap';
@@ -14,37 +15,55 @@ import { ArrowFace, type Detail } from './ArrowFace';
 
 const TWIST_HEIGHTS = { roomy: 26, compact: 17, least: 15 };
 
+/** Cards of one pack that turn one way. */
+export interface Arrow {
+  pack: Pack;
+  label: string;
+  turn: Turn;
+  changed: boolean;
+  cardNumbers: number[];
+  /** The top holes before the turn, if the cards agree. */
+  holes: string | null;
+  /** Absent while unweaving, where the arrow is all there is to it. */
+  state?: PackState;
+}
+
 interface Props {
-  step: PackStep;
+  arrow: Arrow;
   width: number;
   height: number;
   detail: Detail;
-  onOpen: (packId: string) => void;
+  onOpen?: (packId: string) => void;
 }
 
-export function PackArrow({ step, width, height, detail, onOpen }: Props): ReactElement {
-  const { pack, turn, changed, cards, tops, twist, alert } = step;
-  const holes = tops.length === 1 ? `${tops[0].far} ${tops[0].near}` : 'mixed';
-  const tone = isFlagged(alert) ? 'danger' : alert ? 'caution' : 'quiet';
-  const amount = detail === 'roomy' ? `Twist ${turnsPhrase(twist)}` : fullTurns(twist);
-  const twistHeight = TWIST_HEIGHTS[detail];
+export function PackArrow({ arrow, width, height, detail, onOpen }: Props): ReactElement {
+  const { pack, label, turn, changed, cardNumbers, holes, state } = arrow;
+  const notes = [changed && 'changed', state && standingWord(state)].filter(Boolean);
+  const name = [
+    pack.name,
+    TURN_WORDS[turn].toLowerCase(),
+    ...notes,
+    cardsPhrase(cardNumbers, ' to ').toLowerCase(),
+    ...(holes ? [`on top now ${holes}`] : []),
+  ];
+  const twistHeight = state ? TWIST_HEIGHTS[detail] : 0;
 
   return (
     <View style={[styles.tile, { width, height, borderColor: pack.displayHex }]}>
       <View
         role="img"
         accessible
-        aria-label={arrowName(step)}
+        aria-label={name.join(', ')}
         style={[
           styles.face,
           { marginBottom: twistHeight, backgroundColor: changed ? pack.displayHex : colours.paper },
         ]}
       >
         <ArrowFace
-          name={pack.name}
+          name={detail === 'roomy' ? pack.name : label}
           turn={turn}
-          changed={changed}
-          cards={cards}
+          note={notes.join(' · ')}
+          cards={cardsPhrase(cardNumbers)}
           holes={holes}
           ink={changed ? colours.white : pack.displayHex}
           width={width}
@@ -52,31 +71,36 @@ export function PackArrow({ step, width, height, detail, onOpen }: Props): React
           detail={detail}
         />
       </View>
-      {/* Covers the tile, so that the target is a thumb wide however small the number is. */}
-      <Tap
-        aria-label={twistName(pack.name, twist)}
-        onPress={() => onOpen(pack.id)}
-        style={styles.cover}
-      >
-        <View
-          style={[
-            styles.twist,
-            { height: twistHeight },
-            { backgroundColor: tone === 'danger' ? colours.danger : TONE_WASHES[tone] },
-          ]}
+      {state && (
+        // Covers the tile, so that the target is a thumb wide however small the number is.
+        <Tap
+          aria-label={twistName(pack.name, state.twist)}
+          onPress={() => onOpen?.(pack.id)}
+          style={styles.cover}
         >
-          <Text preset="tag" colour={tone === 'danger' ? colours.white : TONE_INKS[tone]}>
-            {tone === 'danger' ? `${amount} !` : amount}
-          </Text>
-        </View>
-      </Tap>
+          <TwistStrip state={state} detail={detail} />
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+function TwistStrip({ state: { twist, alert }, detail }: { state: PackState; detail: Detail }) {
+  const flagged = isFlagged(alert);
+  const tone = alert?.kind === 'countdown' ? 'caution' : 'quiet';
+  const amount = detail === 'roomy' ? `Twist ${turnsPhrase(twist)}` : fullTurns(twist);
+  const backgroundColor = flagged ? colours.danger : TONE_WASHES[tone];
+  return (
+    <View style={[layout.centre, { height: TWIST_HEIGHTS[detail], backgroundColor }]}>
+      <Text preset="tag" colour={flagged ? colours.white : TONE_INKS[tone]} numberOfLines={1}>
+        {flagged && detail !== 'least' ? `${amount} !` : amount}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { borderWidth: 2, borderRadius: radius.cell },
+  tile: { borderWidth: 2, borderRadius: radius.cell, overflow: 'hidden' },
   face: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly', paddingHorizontal: 1 },
   cover: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
-  twist: layout.centre,
 });

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '@/shared/theme/tokens';
+import type { MotifEffect } from '@/shared/weaving/reversalEffect';
 import type { Cloth } from '@/shared/weaving/stitches';
-import type { Turn } from '@/shared/weaving/types';
+import type { Settings, Turn } from '@/shared/weaving/types';
+import type { Reversal } from '@/shared/weaving/weaveTypes';
 import { TURN_WORDS } from '@/shared/words/counts';
+import { EFFECT_WORDS } from '@/shared/words/loomTwistWords';
 import { rowHeightOf } from '../band/Strip';
 import { TurnedBand } from '../band/TurnedBand';
 import { Button } from '../ui/Button';
@@ -15,8 +18,12 @@ const MOST_ROWS = 48;
 
 interface Props {
   packName: string;
-  from: number;
+  reversal: Reversal;
+  /** The arrow on the reversal's first pick. */
   turn: Turn;
+  effect: MotifEffect;
+  twist: string;
+  newestPick: Settings['newestPick'];
   asItIs: Cloth;
   reversed: Cloth;
   onApply: () => void;
@@ -25,21 +32,31 @@ interface Props {
 
 /** The coming picks, with and without the reversal, the way up that the weave screen has them. */
 export function ReversalSheet(props: Props): ReactElement {
-  const { packName, from, turn, asItIs, reversed, onApply, onCancel } = props;
+  const { packName, reversal, turn, effect, twist, newestPick, asItIs, reversed } = props;
+  const from = reversal.pick;
+  const flips = reversal.kind === 'flip';
+  const arrow = TURN_WORDS[turn].toLowerCase();
   const { width, height } = useScreen();
   const cell = Math.min(10, (width / 2 - space.l - space.m) / asItIs.cards.length);
-  const rows = Math.min(MOST_ROWS, Math.floor((height * 0.42) / rowHeightOf(cell)));
+  const rows = Math.min(MOST_ROWS, Math.floor((height * 0.38) / rowHeightOf(cell)));
   const newest = from + Math.ceil(rows * 0.6);
   return (
     <Sheet
-      title={`Reverse ${packName}`}
-      onCancel={onCancel}
-      action={<Button kind="primary" title="Apply" onPress={onApply} />}
+      title={`${flips ? 'Flip' : 'Reverse'} ${packName}`}
+      onCancel={props.onCancel}
+      action={<Button kind="primary" title="Apply" onPress={props.onApply} />}
     >
-      <Text>
-        From pick {from} on, each of its turns is opposite. Pick {from} becomes{' '}
-        {TURN_WORDS[turn].toLowerCase()}.
-      </Text>
+      <View>
+        <Text preset="strong" colour={effect === 'breaks' ? colours.caution : colours.ink}>
+          {EFFECT_WORDS[effect]}
+        </Text>
+        <Text preset="note">
+          {flips
+            ? `Before pick ${from}, swing each card about its upright axis, so that it leans the other way. Its arrow stays ${arrow}.`
+            : `From pick ${from} on, each of its turns is opposite. Pick ${from} becomes ${arrow}.`}{' '}
+          {twist}
+        </Text>
+      </View>
       <View style={styles.pair}>
         {Object.entries({ 'As it is': asItIs, Reversed: reversed }).map(([title, cloth]) => (
           <View key={title} style={styles.band}>
@@ -47,6 +64,7 @@ export function ReversalSheet(props: Props): ReactElement {
             <TurnedBand
               cloth={cloth}
               newest={newest}
+              newestPick={newestPick}
               rows={rows}
               cell={cell}
               name={`Coming picks, ${title.toLowerCase()}`}
@@ -56,7 +74,8 @@ export function ReversalSheet(props: Props): ReactElement {
         ))}
       </View>
       <Text preset="caption" colour={colours.quiet} style={layout.centredText}>
-        The pointer is at pick {from}; later picks are below it.
+        The pointer is at pick {from}; later picks are {newestPick === 'top' ? 'above' : 'below'}{' '}
+        it.
       </Text>
     </Sheet>
   );

@@ -1,130 +1,149 @@
-import { memo, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { colours, growth, radius, space } from '@/shared/theme/tokens';
-import type { PackStep } from '@/shared/weaving/loom';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
+import type { PackState } from '@/shared/weaving/loom';
 import { isFlagged } from '@/shared/weaving/loomTwist';
 import { flagSummary } from '@/shared/words/editorTwist';
-import { alertCaption } from '@/shared/words/loomWords';
+import { alertCaption, reversalNews, standingNews } from '@/shared/words/loomTwistWords';
 import { ReverseBadge } from '../twist/ReverseBadge';
-import { TONE_INKS, TONE_WASHES } from '../twist/tones';
-import { Icon } from '../ui/Icon';
 import { layout, useScreen } from '../ui/layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { useScrollWindow } from '../ui/useScrollWindow';
 
-const HEIGHT = 46;
-const GAP = 4;
-const NARROWEST = 156;
+export const RAIL_HEIGHT = 54;
+const NARROWEST = 122;
 
-interface AlertProps {
-  packId: string;
-  name: string;
-  flagged: boolean;
-  caption: string;
-  left: number;
-  width: number;
-  onOpen: (packId: string) => void;
+const LOOKS = {
+  badge: { ink: colours.danger, backgroundColor: colours.dangerWash },
+  caution: { ink: colours.caution, backgroundColor: colours.cautionWash },
+  calm: { ink: colours.quiet, backgroundColor: colours.sunken },
+  now: { ink: colours.white, backgroundColor: colours.flip },
+};
+
+/** What a tap on the rail opens: a pack by its id, every pack, the cards or the notes. */
+export type RailTarget = `pack ${string}` | 'packs' | 'cards' | 'notes';
+
+interface Item {
+  look: keyof typeof LOOKS;
+  text: string;
+  /** The pack that a badge is for, or a second line. */
+  more?: string;
+  name?: string;
+  target: RailTarget;
 }
 
-const Alert = memo(function Alert(props: AlertProps) {
-  const { packId, name, flagged, caption, left, width, onOpen } = props;
-  const tone = flagged ? 'danger' : 'caution';
+const RailItem = memo(function RailItem(props: Item & Pick<Props, 'onOpen'>) {
+  const { look, text, more, name, target, onOpen } = props;
+  const { ink, backgroundColor } = LOOKS[look];
+  const badge = look === 'badge';
   return (
     <Tap
-      aria-label={flagged ? `Reverse ${name}, ${caption}` : `${caption}, ${name}`}
-      onPress={() => onOpen(packId)}
-      style={[styles.alert, { left, width, backgroundColor: TONE_WASHES[tone] }]}
+      aria-label={name}
+      onPress={() => onOpen(target)}
+      style={[styles.item, { backgroundColor }]}
     >
-      <View style={styles.who}>
-        {flagged ? <ReverseBadge /> : <Icon name="caution" size={18} colour={colours.caution} />}
-        <Text preset="tag" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-      </View>
-      <Text preset="tag" colour={TONE_INKS[tone]} numberOfLines={1}>
-        {caption}
+      {badge && (
+        <View style={styles.who}>
+          <ReverseBadge />
+          <Text preset="tag" numberOfLines={1} style={styles.name}>
+            {more}
+          </Text>
+        </View>
+      )}
+      <Text
+        preset={look === 'now' ? 'cell' : badge ? 'small' : 'tag'}
+        colour={ink}
+        numberOfLines={badge ? 1 : look === 'now' ? 2 : 3}
+        style={layout.centredText}
+      >
+        {more && !badge ? `${text}\n${more}` : text}
       </Text>
     </Tap>
   );
 });
 
-interface Props {
-  steps: PackStep[];
-  onOpen: (packId: string) => void;
+function alertItem({ pack, alert }: PackState): Item {
+  const caption = alertCaption(alert!);
+  const target = `pack ${pack.id}` as const;
+  if (isFlagged(alert)) {
+    const name = `Reverse ${pack.name}, ${caption}`;
+    return { look: 'badge', text: caption, more: pack.name, name, target };
+  }
+  const look = alert!.kind === 'countdown' ? 'caution' : 'calm';
+  return { look, text: `${pack.name}: ${caption}`, name: `${caption}, ${pack.name}`, target };
 }
 
-/** Keeps its height when it is empty, so a badge that appears moves nothing. */
-export function TwistRail({ steps, onOpen }: Props): ReactElement {
-  const flagged = steps.filter(({ alert }) => isFlagged(alert));
-  const nearing = steps.filter(({ alert }) => alert && !isFlagged(alert));
+interface Props {
+  pick: number;
+  states: PackState[];
+  /** "cards 1–2", if any are flipped before this turn. */
+  toFlip: string | null;
+  /** The headline of a note that has no room of its own. */
+  note?: string;
+  /** Whether the packs can be reached only from here. */
+  byCard: boolean;
+  onOpen: (target: RailTarget) => void;
+}
+
+/** The two things that matter most about twist on this pick. A badge that appears moves nothing. */
+export function TwistRail({ pick, states, toFlip, note, byCard, onOpen }: Props): ReactElement {
+  const { width, textScale } = useScreen();
+  const flagged = states.filter(({ alert }) => isFlagged(alert));
+  const alerts = [...flagged, ...states.filter(({ alert }) => alert && !isFlagged(alert))];
+  const news = reversalNews(states, pick);
+  const standing = standingNews(states) ?? undefined;
+  const now = toFlip ? `Flip ${toFlip}, then turn` : news?.now ? news.text : null;
+  useAnnouncement(now);
   useAnnouncement(flagged.length > 0 ? flagSummary(flagged.map(({ pack }) => pack)) : null);
 
-  const alerts = [...flagged, ...nearing];
-  const { width, textScale } = useScreen();
-  const viewport = width - 2 * space.m + GAP;
-  const narrowest = NARROWEST * Math.min(textScale, growth.grid);
-  const size = Math.max(narrowest, viewport / Math.max(1, alerts.length));
-  const scroller = useRef<ScrollViewInstance>(null);
-  const rail = useScrollWindow(scroller, {
-    count: alerts.length,
-    size,
-    viewport,
-    overscan: 2,
-    horizontal: true,
-  });
+  const status = news?.text ?? standing;
+  const items: Item[] = alerts.slice(0, 1).map(alertItem);
+  if (note) items.unshift({ look: 'caution', text: `${note} ›`, name: note, target: 'notes' });
+  if (now) items.unshift({ look: 'now', text: now, target: toFlip ? 'cards' : 'packs' });
+  else if (status)
+    items.push({ look: 'calm', text: status, more: news ? standing : undefined, target: 'packs' });
+  items.push(...alerts.slice(1, 2).map(alertItem));
 
+  const room = width - 2 * space.m - TARGET - 2 * space.xs;
+  const shown = items.slice(0, room >= 2 * NARROWEST * textScale || note ? 2 : 1);
+  const unseen = items.length + Math.max(0, alerts.length - 2) - shown.length;
   return (
-    <View aria-live="polite" style={styles.rail}>
-      {alerts.length === 0 ? (
-        <Text preset="small" colour={colours.quiet} style={layout.centredText}>
+    <View style={styles.rail}>
+      {shown.map((item, index) => (
+        <RailItem key={index} {...item} onOpen={onOpen} />
+      ))}
+      {shown.length === 0 && (
+        <Text preset="small" colour={colours.quiet} style={[layout.fill, layout.centredText]}>
           No twist to deal with
         </Text>
-      ) : (
-        <ScrollView
-          ref={scroller}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          {...rail.scrollProps}
+      )}
+      {(byCard || unseen > 0) && (
+        <Tap
+          aria-label={`Twist of every pack${unseen > 0 ? `, ${unseen} more to see` : ''}`}
+          onPress={() => onOpen('packs')}
+          style={styles.all}
         >
-          <View style={{ width: alerts.length * size - GAP }}>
-            {rail.mounted.map((index) => {
-              const { pack, alert } = alerts[index];
-              return (
-                <Alert
-                  key={pack.id}
-                  packId={pack.id}
-                  name={pack.name}
-                  flagged={isFlagged(alert)}
-                  caption={alertCaption(alert!)}
-                  left={index * size}
-                  width={size - GAP}
-                  onOpen={onOpen}
-                />
-              );
-            })}
-          </View>
-        </ScrollView>
+          <Text preset="tag" maxFontSizeMultiplier={1} style={layout.centredText}>
+            {unseen > 0 ? `Twist\n+${unseen}` : 'Twist'}
+          </Text>
+        </Tap>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: {
-    height: HEIGHT,
-    justifyContent: 'center',
-    marginVertical: space.xs,
-    marginHorizontal: space.m,
-  },
-  alert: {
+  rail: { ...layout.row, gap: space.xs, height: RAIL_HEIGHT, paddingVertical: 3 },
+  item: {
     ...layout.centre,
-    position: 'absolute',
-    height: HEIGHT,
-    paddingHorizontal: space.xs,
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: 2,
     borderRadius: radius.control,
+    overflow: 'hidden',
   },
+  all: { ...layout.centre, ...layout.panel, width: TARGET, alignSelf: 'stretch' },
   name: { flexShrink: 1 },
-  who: { ...layout.row, gap: 6, height: 24, maxWidth: '100%' },
+  who: { ...layout.row, gap: space.xs, height: 24, maxWidth: '100%' },
 });

@@ -16,6 +16,7 @@ const PATHS = {
   undo: 'M8 5L4 9l4 4M4 9h10.5a5.5 5.5 0 010 11H10',
   redo: 'M16 5l4 4-4 4M20 9H9.5a5.5 5.5 0 000 11H14',
   reverse: 'M4.5 9A8 8 0 114.6 15.5M4 3.5V9.5H10',
+  turnRound: 'M8 19V5M4.5 8.5L8 5l3.5 3.5M16 5v14M12.5 15.5L16 19l3.5-3.5',
   insert: 'M4 4h16M4 20h16M12 8v8M8 12h8',
   caution: 'M12 4l9 16H3zM12 10.5v4M12 17.2v.1',
   edit: 'M4 20l1-4L16.5 4.5l3 3L8 19zM14 7l3 3',

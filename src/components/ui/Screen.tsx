@@ -7,7 +7,8 @@ import { layout } from './layout';
 import { Text } from './Text';
 
 interface Props {
-  title: string;
+  /** Words, or a heading of the screen's own. */
+  title: string | ReactElement;
   /** Absent on a tab, where the tab bar also keeps the home bar clear. */
   onBack?: () => void;
   actions?: ReactNode;
@@ -19,14 +20,18 @@ export function Screen({ title, onBack, actions, children }: Props): ReactElemen
     <SafeAreaView edges={onBack ? ['top', 'bottom'] : ['top']} style={styles.screen}>
       <View style={onBack ? styles.header : [styles.header, styles.tabHeader]}>
         {onBack && <IconButton icon="back" name="Go back" onPress={onBack} />}
-        <Text
-          role="heading"
-          preset={onBack ? 'heading' : 'title'}
-          numberOfLines={1}
-          style={layout.fill}
-        >
-          {title}
-        </Text>
+        {typeof title !== 'string' ? (
+          title
+        ) : (
+          <Text
+            role="heading"
+            preset={onBack ? 'heading' : 'title'}
+            numberOfLines={1}
+            style={layout.fill}
+          >
+            {title}
+          </Text>
+        )}
         {actions}
       </View>
       {children}

@@ -10,9 +10,10 @@ interface Props<T> {
   onSelect: (value: T) => void;
   /** Tabs switch a view; radio buttons set a value. */
   role: 'tab' | 'radio';
+  small?: boolean;
 }
 
-export function Segmented<T>({ options, selected, onSelect, role }: Props<T>): ReactElement {
+export function Segmented<T>({ options, selected, onSelect, role, small }: Props<T>): ReactElement {
   const state = role === 'tab' ? 'aria-selected' : 'aria-checked';
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} style={styles.track}>
@@ -25,7 +26,10 @@ export function Segmented<T>({ options, selected, onSelect, role }: Props<T>): R
           onPress={() => onSelect(value)}
           style={[styles.segment, value === selected && styles.selected]}
         >
-          <Text preset="cell" colour={value === selected ? colours.ink : colours.quiet}>
+          <Text
+            preset={small ? 'tag' : 'cell'}
+            colour={value === selected ? colours.ink : colours.quiet}
+          >
             {title}
           </Text>
           {mark}

@@ -10,11 +10,12 @@ import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { colours, space } from '@/shared/theme/tokens';
 import { range } from '@/shared/weaving/lists';
+import { placeOnBand } from '@/shared/weaving/session';
 import { clothOf, repeatsUntilCardsAreBack } from '@/shared/weaving/stitches';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { Band, Pack } from '@/shared/weaving/types';
 import { useStack } from '../navigation';
-import { useAppSelector } from '../storeHooks';
+import { useAppSelector, useSelectorInFront } from '../storeHooks';
 import { useOpenLoom } from '../weave/useOpenLoom';
 import { ShareSheet } from './ShareSheet';
 
@@ -32,6 +33,7 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
   const [tiled, setTiled] = useState(false);
   const [sheet, setSheet] = useState<'share' | 'overwrite' | null>(null);
   const placeUnreadable = useAppSelector(({ library }) => library.unreadable[band.id] === 'weave');
+  const session = useSelectorInFront(({ library }) => library.sessions[band.id]);
   const close = (): void => setSheet(null);
   const repeats = tiled ? 3 : 1;
   const picks = picksPerRepeat(band.design);
@@ -77,7 +79,7 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
         </View>
         <Button
           kind="primary"
-          title="Start weaving"
+          title={session ? `Continue pick ${placeOnBand(session, band)}` : 'Start weaving'}
           onPress={placeUnreadable ? () => setSheet('overwrite') : openLoom}
         />
       </View>

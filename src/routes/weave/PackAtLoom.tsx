@@ -1,68 +1,136 @@
 import { useState, type ReactElement } from 'react';
-import { LoomPackSheet } from '@/components/loom/LoomPackSheet';
+import { LoomPackSheet, type Remedy } from '@/components/loom/LoomPackSheet';
+import type { Marks } from '@/components/loom/MarkList';
+import { PlanSheet } from '@/components/loom/PlanSheet';
 import { ReversalSheet } from '@/components/loom/ReversalSheet';
-import { editDesign } from '@/shared/store/editActions';
-import { changeWeave, type WeaveChange } from '@/shared/store/weaveActions';
-import { loomOf, type Loom, type PackStep } from '@/shared/weaving/loom';
-import {
-  firstPickOfNextRepeat,
-  removeMark,
-  reversePack,
-  untwistPack,
-} from '@/shared/weaving/marks';
+import { changeWeave, changeWeaveUndoably, switchAtLoom } from '@/shared/store/weaveActions';
+import { cardStepsAt, type PackState } from '@/shared/weaving/loom';
+import { reversalAt, reverseCards, untwistCards } from '@/shared/weaving/marks';
 import { setOnSwivels } from '@/shared/weaving/packEdits';
-import { turnAt } from '@/shared/weaving/turns';
-import type { Band, WeaveSession } from '@/shared/weaving/types';
+import { borderPackIds, setReverseForMe } from '@/shared/weaving/plan';
+import { firstPickOfNextRepeat } from '@/shared/weaving/rows';
+import type { ReverseForMe } from '@/shared/weaving/types';
+import type { Reversal } from '@/shared/weaving/weaveTypes';
+import { counted } from '@/shared/words/counts';
+import { EFFECT_WORDS } from '@/shared/words/loomTwistWords';
 import { markPhrase } from '@/shared/words/loomWords';
 import { useAppDispatch } from '../storeHooks';
+import { tryPlan, tryReversal, tryUntwist } from './remedies';
+import type { AtLoom } from './useLoom';
 
 interface Props {
-  band: Band;
-  session: WeaveSession;
-  loom: Loom;
-  step: PackStep;
+  atLoom: AtLoom;
+  state: PackState;
+  marks: Marks;
   onDone: () => void;
 }
 
 /** What a weaver can do about one pack's twist without leaving the loom. */
-export function PackAtLoom({ band, session, loom, step, onDone }: Props): ReactElement {
-  const { design } = band;
-  const { pack, cards } = step;
+export function PackAtLoom({ atLoom, state, marks, onDone }: Props): ReactElement {
+  const { band, session, ahead, newestPick } = atLoom;
+  const { pack, cardIds, cardNumbers } = state;
+  const { reverseForMe } = band.design;
   const dispatch = useAppDispatch();
-  const [reverseFrom, setReverseFrom] = useState<number | null>(null);
-  const finishWith = (change: WeaveChange): void => {
-    dispatch(changeWeave(band.id, change));
-    onDone();
-  };
+  const [trying, setTrying] = useState<Reversal | ReverseForMe | null>(null);
+  const cancel = (): void => setTrying(null);
 
-  if (reverseFrom !== null) {
-    const reverse = (old: WeaveSession): WeaveSession =>
-      reversePack(old, design, pack.id, reverseFrom);
-    const { cloth } = loomOf(design, reverse(session).history);
+  if (typeof trying === 'string') {
+    const { loom, reversals, effect, twist, replaces } = tryPlan(atLoom, state, trying);
+    const replacing =
+      replaces > 0 ? ` It replaces ${counted(replaces, 'reversal')} set by hand.` : '';
     return (
-      <ReversalSheet
-        packName={pack.name}
-        from={reverseFrom}
-        turn={turnAt(cloth.counters[cards[0] - 1], reverseFrom)}
-        asItIs={loom.cloth}
-        reversed={cloth}
-        onApply={() => finishWith(reverse)}
-        onCancel={() => setReverseFrom(null)}
+      <PlanSheet
+        was={reverseForMe}
+        chosen={trying}
+        hasBorders={borderPackIds(band.design).size > 0}
+        summary={`From pick ${ahead.pick}. ${effect} ${twist}${replacing}`}
+        cloth={loom.cloth}
+        pick={ahead.pick}
+        reversals={reversals}
+        onChoose={setTrying}
+        onApply={() => {
+          onDone();
+          dispatch(switchAtLoom(band.id, (old) => setReverseForMe(old, trying)));
+        }}
+        onCancel={cancel}
       />
     );
   }
 
-  const nextRepeat = firstPickOfNextRepeat(design, session.currentPick);
-  const bandGoesOn = nextRepeat <= (session.totalPicks ?? Infinity);
+  if (trying) {
+    const { loom, effect, twist } = tryReversal(atLoom, state, trying);
+    return (
+      <ReversalSheet
+        packName={pack.name}
+        reversal={trying}
+        turn={cardStepsAt(loom, trying.pick)[cardNumbers[0] - 1].turn}
+        effect={effect}
+        twist={twist}
+        newestPick={newestPick}
+        asItIs={atLoom.loom.cloth}
+        reversed={loom.cloth}
+        onApply={() => {
+          onDone();
+          dispatch(changeWeave(band.id, (old) => reverseCards(old, trying)));
+        }}
+        onCancel={cancel}
+      />
+    );
+  }
+
+  const byHand = (title: string, kind: Reversal['kind'], pick: number): Remedy => {
+    const done = reversalAt(session.history, cardIds, pick);
+    if (done) return { title, effect: 'Already set:', twist: `${markPhrase(done, band.design)}.` };
+    const reversal = { kind, pick, cardIds };
+    const { effect, twist } = tryReversal(atLoom, state, reversal);
+    return {
+      title,
+      effect: `${pick > ahead.pick ? `At pick ${pick}. ` : ''}${EFFECT_WORDS[effect]}`,
+      twist,
+      look: effect === 'breaks' ? 'caution' : undefined,
+      onPress: () => setTrying(reversal),
+    };
+  };
+
+  const planned = reverseForMe !== 'off';
+  const way = planned ? reverseForMe : 'turning';
+  const plan = tryPlan(atLoom, state, way);
+  const nextRepeat = firstPickOfNextRepeat(session.history, ahead.pick);
+  const remedies: (Remedy | false)[] = [
+    {
+      title: 'Reverse for me',
+      effect: planned ? `It is on; tap to change it. ${plan.effect}` : plan.effect,
+      twist: plan.twist,
+      look: planned ? undefined : 'first',
+      onPress: () => setTrying(way),
+    },
+    !planned && byHand('Reverse now', 'reversal', ahead.pick),
+    !planned &&
+      nextRepeat <= ahead.lastPick &&
+      byHand('Reverse at next repeat', 'reversal', nextRepeat),
+    !planned && byHand('Flip the cards', 'flip', ahead.pick),
+    {
+      title: 'I untwisted it',
+      effect: 'Counts from 0, with the cards where they are.',
+      twist: tryUntwist(atLoom, state),
+      onPress() {
+        onDone();
+        dispatch(
+          changeWeaveUndoably(
+            band.id,
+            (old, latest, limitTurns) => untwistCards(old, latest, limitTurns, cardIds),
+            `${pack.name} counts from 0.`,
+          ),
+        );
+      },
+    },
+  ];
   return (
     <LoomPackSheet
-      step={step}
-      marks={session.history.marks.map((mark) => markPhrase(mark, design))}
-      onReverseNow={() => setReverseFrom(session.currentPick)}
-      onReverseLater={bandGoesOn ? () => setReverseFrom(nextRepeat) : undefined}
-      onUntwist={() => finishWith((old) => untwistPack(old, design, pack.id))}
-      onSwivels={(on) => dispatch(editDesign(band.id, (old) => setOnSwivels(old, pack.id, on)))}
-      onRemoveMark={(index) => dispatch(changeWeave(band.id, (old) => removeMark(old, index)))}
+      state={state}
+      remedies={remedies.filter((remedy) => remedy !== false)}
+      onSwivels={(on) => dispatch(switchAtLoom(band.id, (old) => setOnSwivels(old, pack.id, on)))}
+      {...marks}
     />
   );
 }

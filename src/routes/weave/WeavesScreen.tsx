@@ -6,7 +6,7 @@ import { Message } from '@/components/ui/Message';
 import { Screen } from '@/components/ui/Screen';
 import { loadBand } from '@/shared/store/bandActions';
 import { selectWeaveIds } from '@/shared/store/selectors';
-import { totalPicksOf } from '@/shared/weaving/session';
+import { placeOnBand, totalPicksOf } from '@/shared/weaving/session';
 import { pickOfTotal } from '@/shared/words/loomWords';
 import { useStack } from '../navigation';
 import { useAppDispatch, useListedBand, useSelectorInFront } from '../storeHooks';
@@ -17,12 +17,12 @@ const WeaveRow = memo(function WeaveRow({ bandId }: { bandId: string }) {
   const openLoom = useOpenLoom(bandId);
   const { name, band, session, unreadable } = useListedBand(bandId);
   if (band && session) {
-    const place = pickOfTotal(session.currentPick, totalPicksOf(band, session.history));
+    const place = pickOfTotal(placeOnBand(session, band), totalPicksOf(band, session));
     return (
       <BandCard
         design={band.design}
         title={`Continue ${place}`}
-        lines={[name]}
+        lines={session.unweaving ? [name, 'You were unweaving'] : [name]}
         onPress={openLoom}
       />
     );

@@ -1,9 +1,12 @@
-import { openWeave } from '@/shared/store/weaveActions';
+import { startWeave } from '@/shared/store/weaveActions';
 import { useStack } from '../navigation';
 import { useAppDispatch } from '../storeHooks';
 
 export function useOpenLoom(bandId: string): () => void {
   const dispatch = useAppDispatch();
   const stack = useStack();
-  return () => stack.navigate('Loom', { bandId, change: dispatch(openWeave(bandId)) });
+  return () => {
+    dispatch(startWeave(bandId));
+    stack.navigate('Loom', { bandId });
+  };
 }

@@ -45,7 +45,7 @@ export function bandScene(cloth: Cloth, first: number, last: number, end = last)
     const countAt = cloth.counters[index];
     if (!countsByCounter.has(countAt)) {
       const continued: TurnCounter = (pick) => {
-        if (pick < 0) return -countAt(1);
+        if (pick < 0) return 2 * countAt(0) - countAt(1);
         return pick > end ? 2 * countAt(end) - countAt(end - 1) : countAt(pick);
       };
       countsByCounter.set(countAt, countsOver(continued, first - 2, last + 1));

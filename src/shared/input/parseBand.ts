@@ -1,24 +1,27 @@
 import * as v from 'valibot';
 import { Refusal } from '../weaving/limits';
-import type { Band } from '../weaving/types';
+import type { Band, Design } from '../weaving/types';
 import { validBand } from './validBand';
 
 const text = v.string();
 const amount = v.number();
 const time = v.pipe(text, v.isoTimestamp());
 
+export const designShape: v.GenericSchema<unknown, Design> = v.object({
+  palette: v.array(v.object({ id: text, hex: text, label: text })),
+  cards: v.array(
+    v.object({ id: text, holes: v.array(text), slant: v.picklist(['S', 'Z']), packId: text }),
+  ),
+  packs: v.array(
+    v.object({ id: text, name: text, displayHex: text, onSwivels: v.boolean(), turns: text }),
+  ),
+  reverseForMe: v.picklist(['off', 'turning', 'flipping']),
+});
+
 const bandShape: v.GenericSchema<unknown, Band> = v.object({
   id: text,
   name: text,
-  design: v.object({
-    palette: v.array(v.object({ id: text, hex: text, label: text })),
-    cards: v.array(
-      v.object({ id: text, holes: v.array(text), slant: v.picklist(['S', 'Z']), packId: text }),
-    ),
-    packs: v.array(
-      v.object({ id: text, name: text, displayHex: text, onSwivels: v.boolean(), turns: text }),
-    ),
-  }),
+  design: designShape,
   warp: v.object({
     lengthCm: v.nullable(amount),
     fringeCm: amount,

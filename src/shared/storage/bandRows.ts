@@ -37,9 +37,10 @@ export async function writeBand(database: Database, band: Band, stored?: Band): 
   const { palette, cards, packs } = band.design;
   // INSERT OR REPLACE would delete the old row, and the cascade would take the weave with it.
   await database.runAsync(
-    `INSERT INTO bands VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
+    `INSERT INTO bands VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
      ON CONFLICT DO UPDATE SET
-       name = ?2, card_count = ?3, pick_count = ?4, palette = ?5, warp = ?6, updated_at = ?8`,
+       name = ?2, card_count = ?3, pick_count = ?4, palette = ?5, warp = ?6, updated_at = ?8,
+       reverse_for_me = ?9`,
     [
       band.id,
       band.name,
@@ -49,6 +50,7 @@ export async function writeBand(database: Database, band: Band, stored?: Band): 
       JSON.stringify(band.warp),
       band.createdAt,
       band.updatedAt,
+      band.design.reverseForMe,
     ],
   );
   if (cards !== stored?.design.cards) {
@@ -103,6 +105,7 @@ export async function readBand(database: Database, id: string): Promise<Band | n
         onSwivels: onSwivels === 1,
         turns: turns[at],
       })),
+      reverseForMe: row.reverse_for_me,
     },
     warp: JSON.parse(row.warp),
     createdAt: row.created_at,

@@ -1,4 +1,5 @@
-import type { Band, WeaveSession } from '../weaving/types';
+import type { Band } from '../weaving/types';
+import type { WeaveSession } from '../weaving/weaveTypes';
 import type { Repository } from './repository';
 import { DEFAULT_SETTINGS } from './settings';
 

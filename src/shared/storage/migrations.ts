@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { upgradeFormat1Weaves } from './format1Weaves';
 
 /** Entry N takes the format from version N to N + 1. A released entry is never edited. */
 const MIGRATIONS = [
@@ -43,6 +44,10 @@ const MIGRATIONS = [
      updated_at TEXT NOT NULL,
      history TEXT NOT NULL
    ) STRICT;`,
+  `ALTER TABLE bands ADD reverse_for_me TEXT NOT NULL DEFAULT 'off';
+   ALTER TABLE sessions ADD unweaving INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE sessions ADD view TEXT;
+   ALTER TABLE sessions ADD last_woven TEXT NOT NULL DEFAULT 'null'`,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
@@ -61,9 +66,11 @@ export async function prepareDatabase(database: Database): Promise<void> {
   await database.execAsync(
     'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
   );
-  for (let version = found; version < FORMAT_VERSION; version++) {
-    await database.withTransactionAsync(() =>
-      database.execAsync(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
-    );
-  }
+  if (found === FORMAT_VERSION) return;
+  await database.withTransactionAsync(async () => {
+    await database.execAsync(MIGRATIONS.slice(found).join(';'));
+    // After the tables, since it reads and writes them as today's code does.
+    if (found === 1) await upgradeFormat1Weaves(database);
+    await database.execAsync(`PRAGMA user_version = ${FORMAT_VERSION}`);
+  });
 }

@@ -1,14 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { bandTurning, LARGEST, NOW, randomBand, seeded } from '../../../testing/bands';
+import { reversePack, untwistPack, weaveAt } from '../../../testing/weaves';
 import { openNodeRepository } from '../../../testing/nodeDatabase';
 import { randomEdit } from '../../../testing/randomEdits';
 import { attempt, Refusal } from '../weaving/limits';
-import { reversePack, untwistPack } from '../weaving/marks';
-import { goToPick, startSession } from '../weaving/session';
+import { goToPick } from '../weaving/session';
 import { createMemoryRepository } from './memoryRepository';
 
 const band = bandTurning('FFB', 'BFF');
-const session = goToPick(startSession(band, NOW), 12);
+const session = weaveAt(band, 12);
 
 describe.each([
   ['SQLite', () => openNodeRepository()],
@@ -20,11 +20,16 @@ describe.each([
   it('starts empty, with the default settings', async () => {
     expect(await repository.listBands()).toEqual([]);
     expect(await repository.getBand('band')).toBeNull();
-    expect(repository.getSettings()).toEqual({ twistLimit: 4, units: 'cm', defaultTakeUp: 10 });
+    expect(repository.getSettings()).toEqual({
+      twistLimit: 4,
+      units: 'cm',
+      defaultTakeUp: 10,
+      newestPick: 'bottom',
+    });
   });
 
   it('keeps settings', () => {
-    const settings = { twistLimit: 9, units: 'in', defaultTakeUp: 0 };
+    const settings = { twistLimit: 9, units: 'in', defaultTakeUp: 0, newestPick: 'top' };
     repository.saveSettings(settings);
     expect(repository.getSettings()).toEqual(settings);
   });
@@ -62,7 +67,7 @@ describe.each([
   });
 
   it('keeps a weave, through Next and through an edit of its band', async () => {
-    const marked = untwistPack(reversePack(session, band.design, 'pack0', 5), band.design, 'pack1');
+    const marked = untwistPack(reversePack(session, band, 'pack0', 5), band, 'pack1');
     await repository.saveBand(band);
     await repository.saveSession(session);
     await repository.saveSession(marked);

@@ -1,4 +1,5 @@
-import type { Band, Settings, WeaveSession } from '../weaving/types';
+import type { Band, Settings } from '../weaving/types';
+import type { WeaveSession } from '../weaving/weaveTypes';
 
 /** Enough to order the lists. A row reads its whole band when it comes into view. */
 export interface BandSummary {

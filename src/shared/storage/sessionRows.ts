@@ -1,37 +1,46 @@
-import * as v from 'valibot';
-import type { WeaveSession } from '../weaving/types';
+import type { WeaveSession } from '../weaving/weaveTypes';
 import type { Database } from './database';
-import { historySchema } from './schemas';
-
-interface SessionRow extends Omit<WeaveSession, 'history'> {
-  history: string;
-}
+import { storedHistory } from './storedHistory';
+import { parseSession } from './storedSession';
 
 /** `stored` is the session as the database is known to hold it. */
 export async function writeSession(
   database: Database,
-  { bandId, currentPick, totalPicks, updatedAt, history }: WeaveSession,
+  session: WeaveSession,
   stored?: WeaveSession,
 ): Promise<void> {
-  const place = [bandId, currentPick, totalPicks, updatedAt];
-  const setPlace = 'current_pick = ?2, total_picks = ?3, updated_at = ?4';
-  // Next and Back leave the history alone, so they cost the same however long it has grown.
-  if (history === stored?.history) {
+  const { bandId, currentPick, totalPicks, updatedAt, unweaving, view, history, lastWoven } =
+    session;
+  const place = [bandId, currentPick, totalPicks, updatedAt, Number(unweaving), view];
+  const setPlace =
+    'current_pick = ?2, total_picks = ?3, updated_at = ?4, unweaving = ?5, view = ?6';
+  // Next and Back leave the rest alone, so they cost the same however long it has grown.
+  if (history === stored?.history && lastWoven === stored.lastWoven) {
     await database.runAsync(`UPDATE sessions SET ${setPlace} WHERE band_id = ?1`, place);
     return;
   }
   await database.runAsync(
-    `INSERT INTO sessions VALUES (?1, ?2, ?3, ?4, ?5)
-     ON CONFLICT DO UPDATE SET ${setPlace}, history = ?5`,
-    [...place, JSON.stringify(history)],
+    `INSERT INTO sessions
+       (band_id, current_pick, total_picks, updated_at, unweaving, view, history, last_woven)
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
+     ON CONFLICT DO UPDATE SET ${setPlace}, history = ?7, last_woven = ?8`,
+    [...place, JSON.stringify(storedHistory(history)), JSON.stringify(lastWoven)],
   );
 }
 
+/** Throws if the row is not a whole weave. */
 export async function readSession(database: Database, id: string): Promise<WeaveSession | null> {
-  const [row] = await database.getAllAsync<SessionRow>(
-    `SELECT band_id AS bandId, current_pick AS currentPick, total_picks AS totalPicks,
-       updated_at AS updatedAt, history FROM sessions WHERE band_id = ?`,
+  const [row] = await database.getAllAsync<Record<string, string>>(
+    `SELECT band_id AS bandId, current_pick AS currentPick, total_picks AS totalPicks, unweaving,
+       view, updated_at AS updatedAt, history, last_woven AS lastWoven
+     FROM sessions WHERE band_id = ?`,
     [id],
   );
-  return row ? { ...row, history: v.parse(historySchema, JSON.parse(row.history)) } : null;
+  if (!row) return null;
+  return parseSession({
+    ...row,
+    unweaving: Boolean(row.unweaving),
+    history: JSON.parse(row.history),
+    lastWoven: JSON.parse(row.lastWoven),
+  });
 }

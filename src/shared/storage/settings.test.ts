@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { DEFAULT_SETTINGS, readSettings } from './settings';
 
-const good = { twistLimit: 20, units: 'in', defaultTakeUp: 0 };
+const good = { twistLimit: 20, units: 'in', defaultTakeUp: 0, newestPick: 'top' };
 
 it.each([
   ...['abc', '', 1, 21, 4.5, Infinity].map((bad) => ['twistLimit', bad]),

@@ -1,7 +1,12 @@
 import { isWithin, LIMITS } from '../weaving/limits';
 import type { Settings } from '../weaving/types';
 
-export const DEFAULT_SETTINGS: Settings = { twistLimit: 4, units: 'cm', defaultTakeUp: 10 };
+export const DEFAULT_SETTINGS: Settings = {
+  twistLimit: 4,
+  units: 'cm',
+  defaultTakeUp: 10,
+  newestPick: 'bottom',
+};
 
 /** The part of MMKV that the app uses. */
 export interface KeyValues {
@@ -19,6 +24,7 @@ export function readSettings(values: KeyValues): Settings {
     twistLimit: limitAllowed ? twistLimit : DEFAULT_SETTINGS.twistLimit,
     units: values.getString('units') === 'in' ? 'in' : DEFAULT_SETTINGS.units,
     defaultTakeUp: isWithin(takeUp, LIMITS.takeUpPct) ? takeUp : DEFAULT_SETTINGS.defaultTakeUp,
+    newestPick: values.getString('newestPick') === 'top' ? 'top' : DEFAULT_SETTINGS.newestPick,
   };
 }
 

@@ -1,4 +1,5 @@
-import type { Band, WeaveSession } from '../weaving/types';
+import type { Band } from '../weaving/types';
+import type { WeaveSession } from '../weaving/weaveTypes';
 import { readBand, writeBand } from './bandRows';
 import { connectionQueue } from './connectionQueue';
 import type { Database } from './database';

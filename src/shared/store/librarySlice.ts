@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { BandSummary } from '../storage/repository';
-import type { Band, WeaveSession } from '../weaving/types';
+import type { Band } from '../weaving/types';
+import type { WeaveSession } from '../weaving/weaveTypes';
 
 export interface LibraryState {
   summaries: Record<string, BandSummary>;

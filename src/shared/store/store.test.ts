@@ -12,7 +12,7 @@ import { editCards, editDesign, redo, undo } from './editActions';
 import { acceptUndo } from './noticesSlice';
 import { changeSettings } from './settingsSlice';
 import { openStore, retrySaving } from './store';
-import { changeWeave, finishWeave, openWeave } from './weaveActions';
+import { changeWeave, finishWeave, startWeave } from './weaveActions';
 
 const next = changeWeave('band', (session) => goToPick(session, session.currentPick + 1));
 
@@ -50,7 +50,7 @@ it('refuses an edit that would break the band, and says why', async () => {
 it('saves a weave after the new band that failed to save before it', async () => {
   const { repository, dispatch, getState, shown, stored } = await openedStore();
   repository.failNextWrite();
-  dispatch(openWeave(dispatch(createBand('New', 4, ['#000000', '#FFFFFF']))));
+  dispatch(startWeave(dispatch(createBand('New', 4, ['#000000', '#FFFFFF']))));
   await settled();
   expect(getState().notices.saveFailed).toBe(false);
   expect(await stored()).toEqual(shown());

@@ -1,10 +1,14 @@
-import { resumeSession, startSession, type PatternChange } from '../weaving/session';
-import type { Band, WeaveSession } from '../weaving/types';
+import { removeMark } from '../weaving/marks';
+import { resumeSession, startSession } from '../weaving/session';
+import type { Band } from '../weaving/types';
+import type { WeaveSession } from '../weaving/weaveTypes';
+import { changeBand } from './bandActions';
+import { amendDesign, editDesign, type Edit } from './editActions';
 import { sessionChanged, sessionEnded } from './librarySlice';
 import { offerUndo } from './noticesSlice';
 import type { Thunk } from './store';
 
-export type WeaveChange = (session: WeaveSession, band: Band) => WeaveSession;
+export type WeaveChange = (session: WeaveSession, band: Band, limitTurns: number) => WeaveSession;
 
 function putSession(changed: WeaveSession): Thunk {
   return (dispatch, _, { repository, saver }) => {
@@ -14,29 +18,71 @@ function putSession(changed: WeaveSession): Thunk {
   };
 }
 
-/** Must come before the weave screen shows, as that draws the session and the band together. */
-export function openWeave(bandId: string): Thunk<PatternChange | null> {
+/** Begins a weave, unless the band is already on the loom. */
+export function startWeave(bandId: string): Thunk {
   return (dispatch, getState) => {
-    const { bands, sessions } = getState().library;
-    const stored = sessions[bandId];
-    if (!stored) {
-      dispatch(putSession(startSession(bands[bandId]!, new Date().toISOString())));
-      return null;
-    }
-    const { session, change } = resumeSession(stored, bands[bandId]!);
-    if (change) dispatch(putSession(session));
-    return change;
+    const { library, settings } = getState();
+    if (library.sessions[bandId]) return;
+    dispatch(putSession(startSession(library.bands[bandId]!, settings.twistLimit, '')));
   };
 }
 
-/** Works on the stored session, not the drawn one, so taps faster than the screen all count. */
+/**
+ * Works on the stored session, not the drawn one, so taps faster than the screen all count. Any
+ * edit to the band since it was last woven becomes part of the weave with this change.
+ */
 export function changeWeave(bandId: string, change: WeaveChange): Thunk {
   return (dispatch, getState) => {
+    const { library, settings } = getState();
+    const [band, stored] = [library.bands[bandId]!, library.sessions[bandId]];
+    if (!stored) return;
+    const resumed = resumeSession(stored, band, settings.twistLimit);
+    const session = change(resumed, band, settings.twistLimit);
+    if (session !== resumed) dispatch(putSession(session));
+  };
+}
+
+/** How the loom is shown. An edit to the band can still be taken back afterwards. */
+export function showLoom(
+  bandId: string,
+  change: Partial<Pick<WeaveSession, 'view' | 'unweaving'>>,
+): Thunk {
+  return (dispatch, getState) =>
+    dispatch(putSession({ ...getState().library.sessions[bandId]!, ...change }));
+}
+
+/** A switch on the band that is set at the loom: no step of the editor's Undo, and no news. */
+export function switchAtLoom(bandId: string, edit: Edit): Thunk {
+  return (dispatch) => {
+    dispatch(amendDesign(bandId, edit));
+    dispatch(changeWeave(bandId, (resumed) => ({ ...resumed })));
+  };
+}
+
+/** For a change that loses work: it says so, and offers Undo. */
+export function changeWeaveUndoably(bandId: string, change: WeaveChange, text: string): Thunk {
+  return (dispatch, getState) => {
+    const before = getState().library.sessions[bandId]!;
+    dispatch(changeWeave(bandId, change));
+    dispatch(offerUndo(text, putSession(before)));
+  };
+}
+
+export function removeFromWeave(bandId: string, markIndex: number, text: string): Thunk {
+  return changeWeaveUndoably(
+    bandId,
+    (session, band, limitTurns) => removeMark(session, band, limitTurns, markIndex),
+    text,
+  );
+}
+
+/** Puts the band back as it was last woven. The editor's Undo brings the edit back. */
+export function undoChangeSinceWoven(bandId: string): Thunk {
+  return (dispatch, getState) => {
     const { bands, sessions } = getState().library;
-    const before = sessions[bandId];
-    if (!before) return;
-    const session = change(before, bands[bandId]!);
-    if (session !== before) dispatch(putSession(session));
+    const { design, ...size } = sessions[bandId]!.lastWoven!;
+    dispatch(editDesign(bandId, () => design));
+    dispatch(changeBand(bandId, { warp: { ...bands[bandId]!.warp, ...size } }));
   };
 }
 

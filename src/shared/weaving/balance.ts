@@ -1,5 +1,6 @@
 import { LIMITS } from './limits';
 import { rewriteTurns } from './pickEdits';
+import { isOneColour } from './stitches';
 import { opposite, packById, picksPerRepeat, runningTurns } from './turns';
 import { QUARTERS_PER_TURN } from './twist';
 import type { Design, Pack, Turn } from './types';
@@ -45,9 +46,7 @@ export function balancePack(design: Design, packId: string): BalancePlan {
 /** One-colour cards look the same whichever way they turn, so they can unwind by themselves. */
 export function onlyBordersNeedBalance(design: Design): boolean {
   const unbalanced = new Set(packsToBalance(design).map((pack) => pack.id));
-  return design.cards.every(
-    ({ packId, holes }) => !unbalanced.has(packId) || holes.every((hole) => hole === holes[0]),
-  );
+  return design.cards.every((card) => !unbalanced.has(card.packId) || isOneColour(card));
 }
 
 export function balanceKeepingPattern(design: Design): BalancePlan {

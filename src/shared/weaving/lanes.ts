@@ -1,84 +1,144 @@
-import { cachedBy } from './lists';
-import { runningTurns, type RunningTurns, type TurnCounter } from './turns';
-import type { Mark, Stretch, WeaveHistory } from './types';
+import { countOn, type Course, type Leg } from './legs';
+import { cachedBy, indexAtPick } from './lists';
+import { courseOf } from './plan';
+import type { TurnCounter } from './turns';
+import type { Mark, Reversal, Stretch, WeaveHistory } from './weaveTypes';
 
-/** A run of picks over which a card follows one sequence, as written or reversed. */
-export interface Span {
+/** A run of picks in which no edit and no mark touches a card. */
+interface Span {
+  previous: Span | undefined;
   from: number;
-  turns: RunningTurns;
-  sign: number;
-  /** The card's count at a pick of this span is offset + sign × turns.countAt(pick). */
+  course: Course;
+  /** By hand, or by an earlier stretch. The course may reverse or flip the card further. */
+  reversed: boolean;
+  flipped: boolean;
   offset: number;
 }
 
-/** All the turning of the cards that have always shared a pack, woven and still to come. */
+/** All the turning of the cards that share one past, woven and still to come. */
 export interface Lane {
-  spans: Span[];
-  spanIndexAt: (pick: number) => number;
+  legAt: (pick: number) => Leg;
   countAt: TurnCounter;
+  /** The legs from one pick to another, cut to fit, less those that only repeat earlier ones. */
+  legsBetween: (first: number, last: number) => Iterable<Leg>;
 }
 
-const countIn = (span: Span, pick: number): number =>
-  span.offset + span.sign * span.turns.countAt(pick);
+const signOf = (span: Pick<Span, 'reversed' | 'flipped'>): number =>
+  span.reversed === span.flipped ? 1 : -1;
 
-function reversalPicksByPack(marks: Mark[]): Map<string, number[]> {
-  const picks = new Map<string, number[]>();
-  for (const { kind, packId, pick } of [...marks].sort((a, b) => a.pick - b.pick)) {
-    if (kind !== 'reversal') continue;
-    if (!picks.has(packId)) picks.set(packId, []);
-    picks.get(packId)!.push(pick);
+const countIn = (course: Course, pick: number): number => countOn(course.legAt(pick), pick);
+
+function spanAfter(previous: Span | undefined, next: Omit<Span, 'previous' | 'offset'>): Span {
+  const { from, course, reversed, flipped } = next;
+  const count = previous
+    ? previous.offset + signOf(previous) * countIn(previous.course, from - 1)
+    : 0;
+  const offset = count - signOf(next) * countIn(course, from - 1);
+  return { previous, from, course, reversed, flipped, offset };
+}
+
+export const coursesOf = cachedBy(
+  (stretch: Stretch): Map<string, Course> =>
+    new Map(Object.entries(stretch.packs).map(([id, pack]) => [id, courseOf(pack, id, stretch)])),
+);
+
+type Spans = Map<string, Span>;
+
+/** Cards that had the same span get the same next one, and so go on sharing a lane. */
+function advance(spans: Spans, cardIds: string[], next: (span: Span | undefined) => Span): void {
+  const made = new Map<Span | undefined, Span>();
+  for (const cardId of cardIds) {
+    const span = spans.get(cardId);
+    if (!made.has(span)) made.set(span, next(span));
+    spans.set(cardId, made.get(span)!);
   }
-  return picks;
 }
 
-function spansOf(stretches: Stretch[], packIds: string[], reversals: Map<string, number[]>) {
+function beginStretch(spans: Spans, stretch: Stretch): void {
+  const { from, packs, packIdByCard } = stretch;
+  const joining = new Map<string, { cardIds: string[]; reversed: boolean }>();
+  for (const packId in packs) {
+    const reversed = spans.get(packs[packId].leadCardId)?.reversed ?? false;
+    joining.set(packId, { cardIds: [], reversed });
+  }
+  for (const cardId in packIdByCard) joining.get(packIdByCard[cardId])!.cardIds.push(cardId);
+  for (const [packId, { cardIds, reversed }] of joining) {
+    const course = coursesOf(stretch).get(packId)!;
+    advance(spans, cardIds, (span) => {
+      const flipped = span !== undefined && span.flipped !== span.course.legAt(from - 1).flipped;
+      return spanAfter(span, { from, course, reversed, flipped });
+    });
+  }
+}
+
+function applyReversal(spans: Spans, { kind, pick, cardIds }: Reversal): void {
+  const known = cardIds.filter((id) => spans.has(id));
+  advance(spans, known, (span) =>
+    spanAfter(span, {
+      from: pick,
+      course: span!.course,
+      reversed: span!.reversed !== (kind === 'reversal'),
+      flipped: span!.flipped !== (kind === 'flip'),
+    }),
+  );
+}
+
+const laneEndingIn = cachedBy((last: Span): Lane => {
   const spans: Span[] = [];
-  const begin = (from: number, turns: RunningTurns, sign: number): void => {
-    const count = spans.length > 0 ? countIn(spans[spans.length - 1], from - 1) : 0;
-    spans.push({ from, turns, sign, offset: count - sign * turns.countAt(from - 1) });
-  };
-  stretches.forEach(({ from, packs }, index) => {
-    const until = stretches[index + 1]?.from ?? Infinity;
-    const turns = runningTurns(packs.find(({ id }) => id === packIds[index])!);
-    const picks = reversals.get(packIds[index]) ?? [];
-    let sign = picks.filter((pick) => pick <= from).length % 2 === 0 ? 1 : -1;
-    begin(from, turns, sign);
-    for (const pick of picks) {
-      if (pick > from && pick < until) begin(pick, turns, (sign = -sign));
-    }
-  });
-  return spans;
-}
+  for (let span: Span | undefined = last; span; span = span.previous) spans.push(span);
+  spans.reverse();
+  const endOf = (index: number): number => (spans[index + 1]?.from ?? Infinity) - 1;
 
-function laneOver(spans: Span[]): Lane {
-  const spanIndexAt = (pick: number): number => {
-    let low = 0;
-    let high = spans.length - 1;
-    while (low < high) {
-      const middle = (low + high + 1) >> 1;
-      if (spans[middle].from <= pick) low = middle;
-      else high = middle - 1;
-    }
-    return low;
-  };
-  return { spans, spanIndexAt, countAt: (pick) => countIn(spans[spanIndexAt(pick)], pick) };
-}
-
-/** Each card's lane, by card id. */
-export const lanesOf = cachedBy(({ stretches, marks }: WeaveHistory): Map<string, Lane> => {
-  const reversals = reversalPicksByPack(marks);
-  const shared = new Map<string, Lane>();
-  const lanes = new Map<string, Lane>();
-  for (const cardId of Object.keys(stretches[stretches.length - 1].packIdByCard)) {
-    const packIds = stretches.map((stretch) => stretch.packIdByCard[cardId]);
-    const key = packIds.join();
-    if (!shared.has(key)) shared.set(key, laneOver(spansOf(stretches, packIds, reversals)));
-    lanes.set(cardId, shared.get(key)!);
+  // Drawing and Next ask for neighbouring picks, which are nearly always on one leg.
+  let latest: Leg | undefined;
+  function legAt(pick: number): Leg {
+    if (latest && pick >= latest.from && pick <= latest.until) return latest;
+    const index = indexAtPick(spans, pick);
+    const span = spans[index];
+    const leg = span.course.legAt(pick);
+    return (latest = {
+      ...leg,
+      from: Math.max(leg.from, span.from),
+      until: Math.min(leg.until, endOf(index)),
+      sign: signOf(span) * leg.sign,
+      offset: span.offset + signOf(span) * leg.offset,
+      reversed: span.reversed !== leg.reversed,
+      flipped: span.flipped !== leg.flipped,
+    });
   }
-  return lanes;
+
+  function* legsBetween(first: number, last: number): Iterable<Leg> {
+    for (let index = indexAtPick(spans, first); spans[index]?.from <= last; index++) {
+      const start = Math.max(first, spans[index].from);
+      const end = Math.min(last, endOf(index));
+      let seen: number | undefined;
+      for (let pick = start; pick <= end && pick < Infinity;) {
+        const leg = legAt(pick);
+        yield { ...leg, from: pick, until: Math.min(leg.until, end) };
+        pick = leg.until + 1;
+        if (pick <= end && pick > (seen ??= spans[index].course.seenBy(start))) break;
+      }
+    }
+  }
+
+  return { legAt, legsBetween, countAt: (pick) => countOn(legAt(pick), pick) + 0 };
+});
+
+/** Each card's lane, by card id, from one pass over the history. */
+export const lanesOf = cachedBy(({ stretches, marks }: WeaveHistory): Map<string, Lane> => {
+  const reversals = marks.filter((mark) => mark.kind !== 'untwist').sort((a, b) => b.pick - a.pick);
+  const spans: Spans = new Map();
+  stretches.forEach((stretch, index) => {
+    beginStretch(spans, stretch);
+    const next = stretches[index + 1]?.from ?? Infinity;
+    while (reversals[reversals.length - 1]?.pick < next) applyReversal(spans, reversals.pop()!);
+  });
+  return new Map([...spans].map(([cardId, span]) => [cardId, laneEndingIn(span)]));
 });
 
 /** The count at which each card has no twist: that of its latest untwist, if it has had one. */
-export const zerosOf = cachedBy((marks: Mark[]): Record<string, number> =>
-  Object.assign({}, ...marks.map((mark) => (mark.kind === 'untwist' ? mark.zeroByCard : {}))),
-);
+export const zerosOf = cachedBy((marks: Mark[]): Record<string, number> => {
+  const zeros: Record<string, number> = {};
+  for (const mark of marks) if (mark.kind === 'untwist') Object.assign(zeros, mark.zeroByCard);
+  return zeros;
+});

@@ -6,6 +6,23 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
+/** Never negative, unlike `%`. */
+export function modulo(value: number, size: number): number {
+  return ((value % size) + size) % size;
+}
+
+/** The index of the last item that has begun by a pick, or 0. The items are in pick order. */
+export function indexAtPick(items: { from: number }[], pick: number): number {
+  let low = 0;
+  let high = items.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (items[middle].from <= pick) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
 export function replaced<T>(items: T[], index: number, item: T): T[] {
   return items.map((old, at) => (at === index ? item : old));
 }

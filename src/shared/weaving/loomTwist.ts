@@ -1,21 +1,30 @@
-import type { Lane, Span } from './lanes';
+import type { Lane } from './lanes';
+import { countsBetween, firstPickOutside, type Leg } from './legs';
 import { isOverLimit, QUARTERS_PER_TURN } from './twist';
+import type { Bounds } from './weaveTypes';
 
 const COUNTDOWN_PICKS = 4;
 
-/** Cards with one past, and so one twist. */
+/** Cards with one past and one zero, and so one twist. */
 export interface Strand {
   lane: Lane;
   zero: number;
 }
 
+/** The picks to look over: from the current one to the band's last, which may be Infinity. */
+export interface Ahead {
+  pick: number;
+  lastPick: number;
+  limitTurns: number;
+}
+
 export type TwistAlert =
-  | { kind: 'countdown'; picks: number }
+  | { kind: 'countdown' | 'unwinding'; picks: number }
   | { kind: 'turnsBack'; pick: number }
-  | { kind: 'building' | 'staying' | 'unwinding' };
+  | { kind: 'building' | 'staying' };
 
 export function isFlagged(alert: TwistAlert | null): boolean {
-  return alert !== null && alert.kind !== 'countdown';
+  return alert !== null && alert.kind !== 'countdown' && alert.kind !== 'unwinding';
 }
 
 const twistOf = ({ lane, zero }: Strand, pick: number): number => lane.countAt(pick) - zero;
@@ -30,49 +39,87 @@ export function twistOfMost(strands: Strand[], pick: number): number {
   return twistOf(mostTwisted(strands, pick), pick);
 }
 
-/** Where twist on one side of zero is heading, if the span went on for ever. */
-function outlook(span: Span, zero: number, side: number, limit: number) {
-  const { turns, sign, offset } = span;
-  const gain = side * sign * turns.net;
-  if (gain !== 0) return gain > 0 ? 'building' : 'returning';
-  const slackest = side * sign > 0 ? turns.lowest : turns.highest;
-  const least = side * (offset + sign * slackest - zero);
-  return least > limit * QUARTERS_PER_TURN ? 'staying' : 'returning';
+function firstOutside(legs: Iterable<Leg>, counts: Bounds): number {
+  for (const leg of legs) {
+    const pick = firstPickOutside(leg, leg.from, counts);
+    if (pick <= leg.until) return pick;
+  }
+  return Infinity;
 }
 
-function alertOverLimit(strand: Strand, pick: number, limit: number, total: number): TwistAlert {
+const within = (zero: number, quarters: number): Bounds => ({
+  low: zero - quarters,
+  high: zero + quarters,
+});
+
+/** The size of the most twist from one pick to another. Infinity if it builds without end. */
+export function highestTwist(strands: Strand[], first: number, last: number): number {
+  let highest = 0;
+  for (const { lane, zero } of strands) {
+    for (const leg of lane.legsBetween(first, last)) {
+      const { low, high } = countsBetween(leg, leg.from, leg.until);
+      highest = Math.max(highest, high - zero, zero - low);
+    }
+  }
+  return highest;
+}
+
+export function firstPickOver(strands: Strand[], { pick, lastPick, limitTurns }: Ahead): number {
+  const edge = limitTurns * QUARTERS_PER_TURN;
+  return Math.min(
+    ...strands.map(({ lane, zero }) =>
+      firstOutside(lane.legsBetween(pick, lastPick), within(zero, edge)),
+    ),
+  );
+}
+
+/** When twist that is over the limit comes back under it, other than in a dip on its way up. */
+export function wayBack(
+  strand: Strand,
+  { pick, limitTurns }: Ahead,
+): number | 'building' | 'staying' {
   const { lane, zero } = strand;
   const side = Math.sign(twistOf(strand, pick));
-  const unwinds = (at: number): boolean => side * (lane.countAt(at) - lane.countAt(at - 1)) < 0;
-
-  // Spans after the current one are reversals that are set for picks still to come.
-  let kind: 'building' | 'staying' = 'staying';
-  for (let index = lane.spanIndexAt(pick); lane.spans[index]?.from <= total; index++) {
-    const span = lane.spans[index];
-    const heading = outlook(span, zero, side, limit);
-    if (heading !== 'returning') {
-      kind = heading;
-      continue;
-    }
-    const last = Math.min(total, (lane.spans[index + 1]?.from ?? Infinity) - 1);
-    for (let at = Math.max(pick, span.from); at <= last; at++) {
-      if (unwinds(at)) return at === pick ? { kind: 'unwinding' } : { kind: 'turnsBack', pick: at };
-    }
+  const edge = zero + side * (limitTurns * QUARTERS_PER_TURN + 1);
+  const over = side > 0 ? { low: edge, high: Infinity } : { low: -Infinity, high: edge };
+  let building = false;
+  for (const leg of lane.legsBetween(pick, Infinity)) {
+    building = !leg.planned && side * leg.sign * leg.turns.net > 0;
+    const under = building ? Infinity : firstOutside([leg], over);
+    if (under < Infinity) return under;
   }
-  return { kind };
+  return building ? 'building' : 'staying';
 }
 
-export function twistAlert(
-  strands: Strand[],
-  pick: number,
-  limit: number,
-  total: number,
-): TwistAlert | null {
-  if (isOverLimit(twistOfMost(strands, pick), limit)) {
-    return alertOverLimit(mostTwisted(strands, pick), pick, limit, total);
+/** Whether it has been higher than it is going to be, in the last repeat of this spell over the limit. */
+function isPastPeak(strand: Strand, { pick, limitTurns }: Ahead, peak: number): boolean {
+  const earliest = Math.max(0, pick - strand.lane.legAt(pick).turns.picks);
+  for (let at = pick - 1; at >= earliest && isOverLimit(twistOf(strand, at), limitTurns); at--) {
+    if (Math.abs(twistOf(strand, at)) > peak) return true;
   }
-  for (let picks = 1; picks <= COUNTDOWN_PICKS && pick + picks <= total; picks++) {
-    if (isOverLimit(twistOfMost(strands, pick + picks), limit)) return { kind: 'countdown', picks };
+  return false;
+}
+
+function alertOverLimit(strand: Strand, ahead: Ahead): TwistAlert {
+  const { pick, lastPick } = ahead;
+  const under = wayBack(strand, ahead);
+  if (typeof under === 'string') return { kind: under };
+  const peak = highestTwist([strand], pick, under);
+  if (isPastPeak(strand, ahead, peak)) return { kind: 'unwinding', picks: under - pick };
+  const turnsBack =
+    firstOutside(strand.lane.legsBetween(pick, under), within(strand.zero, peak - 1)) + 1;
+  return turnsBack <= lastPick ? { kind: 'turnsBack', pick: turnsBack } : { kind: 'building' };
+}
+
+export function twistAlert(strands: Strand[], ahead: Ahead): TwistAlert | null {
+  const { pick, lastPick, limitTurns } = ahead;
+  const twist = twistOfMost(strands, pick);
+  if (isOverLimit(twist, limitTurns)) return alertOverLimit(mostTwisted(strands, pick), ahead);
+  if (!isOverLimit(Math.abs(twist) + COUNTDOWN_PICKS, limitTurns)) return null;
+  for (let picks = 1; picks <= COUNTDOWN_PICKS && pick + picks <= lastPick; picks++) {
+    if (isOverLimit(twistOfMost(strands, pick + picks), limitTurns)) {
+      return { kind: 'countdown', picks };
+    }
   }
   return null;
 }

@@ -23,5 +23,6 @@ export function newDesign(cardCount: number, hexes: string[], newId: () => strin
         turns: 'F',
       },
     ],
+    reverseForMe: 'off',
   };
 }

@@ -1,80 +1,120 @@
 import { clamp } from './lists';
-import { followDesignFrom, forgetOldTurnsFrom, stretchOf, turnsLike } from './stretches';
+import { firstStretch, followDesignFrom, followsDesign } from './stretches';
 import { picksPerRepeat } from './turns';
-import type { Band, Design, WeaveHistory, WeaveSession } from './types';
+import type { Band } from './types';
 import { picksForLength } from './warp';
+import type { LastWoven, WeaveHistory, WeaveSession } from './weaveTypes';
 
-/** What changed between leaving a weave and opening it again. */
-export interface PatternChange {
-  /** The pick that the weaver was on, if the band now ends before it. */
-  clampedFrom: number | null;
-}
+type Extension = WeaveHistory['extension'];
 
-function threadingOf(design: Design): string {
-  return design.cards.map(({ holes, slant }) => holes.join('') + slant).join();
-}
-
-/** In whole repeats. Null while the band has no length. */
-export function totalPicksOf(band: Band, history?: WeaveHistory): number | null {
-  const slipPicks = picksForLength(band.warp);
+function totalWith({ design, warp }: Band, extension: Extension): number | null {
+  const slipPicks = picksForLength(warp);
   if (slipPicks === null) return null;
-  const wanted = history?.extension?.slipPicks === slipPicks ? history.extension.to : slipPicks;
-  const picks = picksPerRepeat(band.design);
-  return Math.ceil(wanted / picks) * picks;
+  const extended = extension && warp.lengthCm! >= extension.lengthCm ? extension.picks : 0;
+  const picks = picksPerRepeat(design);
+  return Math.ceil(Math.max(slipPicks, extended) / picks) * picks;
 }
 
-export function startSession(band: Band, now: string): WeaveSession {
+/** Only a shorter length moves the end back behind the weaver. Any other change extends the band. */
+function extensionFor(session: WeaveSession, band: Band): Extension {
+  const { lengthCm } = band.warp;
+  const { lastWoven, history } = session;
+  if (lengthCm === null || lengthCm < (lastWoven?.lengthCm ?? Infinity)) return history.extension;
+  const picks = placeOf(session);
+  return totalWith(band, history.extension)! < picks ? { picks, lengthCm } : history.extension;
+}
+
+/** In whole repeats, with any that the weave has added. Null while the band has no length. */
+export function totalPicksOf(band: Band, session?: WeaveSession): number | null {
+  return totalWith(band, session ? extensionFor(session, band) : null);
+}
+
+/** The pick to weave now. The one past a shortened band's end is kept until the weaver moves. */
+export function placeOf(session: Pick<WeaveSession, 'currentPick' | 'totalPicks'>): number {
+  return Math.min(session.currentPick, session.totalPicks ?? Infinity);
+}
+
+/** The pick that the loom opens on, for a band that may have been edited since it was woven. */
+export function placeOnBand(session: WeaveSession, band: Band): number {
+  return placeOf({ ...session, totalPicks: totalPicksOf(band, session) });
+}
+
+export function lastWovenOf({ design, warp: { lengthCm, picksPerCm } }: Band): LastWoven {
+  return { design, lengthCm, picksPerCm };
+}
+
+export function startSession(band: Band, limitTurns: number, now: string): WeaveSession {
   return {
     bandId: band.id,
     currentPick: 1,
     totalPicks: totalPicksOf(band),
-    history: {
-      stretches: [stretchOf(band.design, 1)],
-      marks: [],
-      threading: threadingOf(band.design),
-      extension: null,
-    },
+    unweaving: false,
+    view: null,
+    history: { stretches: [firstStretch(band.design, limitTurns)], marks: [], extension: null },
+    lastWoven: lastWovenOf(band),
     updatedAt: now,
   };
 }
 
 /**
- * Brings a weave up to date with its band. The editor never touches a session, so an edit that is
- * undone, or a length that is half typed, leaves no trace on the weave.
+ * The weave as it goes on with today's band. This is stored only when the weaver acts at the loom,
+ * so an edit that is taken back, or a length that is half typed, leaves no trace.
  */
-export function resumeSession(
-  session: WeaveSession,
-  band: Band,
-): { session: WeaveSession; change: PatternChange | null } {
-  const totalPicks = totalPicksOf(band, session.history);
-  const threading = threadingOf(band.design);
-  const unchanged =
-    totalPicks === session.totalPicks &&
-    threading === session.history.threading &&
-    turnsLike(session.history, band.design);
-  if (unchanged) return { session, change: null };
-
-  const currentPick = Math.min(session.currentPick, totalPicks ?? Infinity);
-  const history = { ...followDesignFrom(session.history, band.design, currentPick), threading };
+export function resumeSession(session: WeaveSession, band: Band, limitTurns: number): WeaveSession {
+  const { design, warp } = band;
+  const { currentPick, lastWoven } = session;
+  const extension = extensionFor(session, band);
+  let { history } = session;
+  if (extension !== history.extension) history = { ...history, extension };
+  if (!followsDesign(history, design, limitTurns)) {
+    history = followDesignFrom(history, design, currentPick, limitTurns);
+  }
+  const sameBand =
+    lastWoven?.design === design &&
+    lastWoven.lengthCm === warp.lengthCm &&
+    lastWoven.picksPerCm === warp.picksPerCm;
   return {
-    session: { ...session, currentPick, totalPicks, history },
-    change: { clampedFrom: currentPick < session.currentPick ? session.currentPick : null },
+    ...session,
+    totalPicks: totalWith(band, extension),
+    history,
+    lastWoven: sameBand ? lastWoven : lastWovenOf(band),
   };
 }
 
+/** Changes the place and nothing else. */
 export function goToPick(session: WeaveSession, pick: number): WeaveSession {
   const currentPick = clamp(pick, 1, session.totalPicks ?? Infinity);
-  if (currentPick === session.currentPick) return session;
-  return { ...session, currentPick, history: forgetOldTurnsFrom(session.history, currentPick) };
+  return currentPick === session.currentPick ? session : { ...session, currentPick };
 }
 
-export function weaveAnotherRepeat(session: WeaveSession, band: Band): WeaveSession {
-  const slipPicks = picksForLength(band.warp);
-  if (slipPicks === null || session.totalPicks === null) return session;
-  const to = session.totalPicks + picksPerRepeat(band.design);
+export function moveBy(session: WeaveSession, picks: number): WeaveSession {
+  return goToPick(session, placeOf(session) + picks);
+}
+
+/** With pick 1 out there is nothing left to unweave. */
+export function unweavePick(session: WeaveSession): WeaveSession {
+  const back = moveBy(session, -1);
+  return { ...back, unweaving: back.currentPick > 1 };
+}
+
+export function startAgain(session: WeaveSession, band: Band, limitTurns: number): WeaveSession {
+  return { ...startSession(band, limitTurns, session.updatedAt), view: session.view };
+}
+
+/** Today's turning, and a fresh plan if there is one, from the current pick. */
+export function turnAfresh(session: WeaveSession, band: Band, limitTurns: number): WeaveSession {
+  const currentPick = placeOf(session);
+  const history = followDesignFrom(session.history, band.design, currentPick, limitTurns);
+  return { ...session, currentPick, history };
+}
+
+export function weaveAnotherRepeat(session: WeaveSession, { design, warp }: Band): WeaveSession {
+  if (warp.lengthCm === null || session.totalPicks === null) return session;
+  const picks = session.totalPicks + picksPerRepeat(design);
   return {
     ...session,
-    totalPicks: to,
-    history: { ...session.history, extension: { slipPicks, to } },
+    currentPick: placeOf(session),
+    totalPicks: picks,
+    history: { ...session.history, extension: { picks, lengthCm: warp.lengthCm } },
   };
 }

@@ -35,10 +35,10 @@ it('shows holes B, C, D, A going forward, and repeats the colour at a reversal',
 });
 
 it('starts with A far and B near', () => {
-  expect([0, 1, -1].map(topHoles)).toEqual([
-    { far: 'A', near: 'B' },
-    { far: 'B', near: 'C' },
-    { far: 'D', near: 'A' },
+  expect([0, 1, -1].map((count) => topHoles(count, false))).toEqual([
+    { far: 0, near: 1 },
+    { far: 1, near: 2 },
+    { far: 3, near: 0 },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { cachedBy } from './lists';
+import { cachedBy, modulo } from './lists';
 import { packById, runningTurns, type TurnCounter } from './turns';
 import type { Card, Colour, Design, Slant } from './types';
 
@@ -14,7 +14,7 @@ export interface Cloth {
 }
 
 export function rotation(count: number): number {
-  return ((count % 4) + 4) % 4;
+  return modulo(count, HOLES.length);
 }
 
 /**
@@ -29,8 +29,19 @@ export function stitchAngle(slant: Slant, forward: boolean): Angle {
   return (slant === 'S') === forward ? '/' : '\\';
 }
 
-export function topHoles(count: number): { far: string; near: string } {
-  return { far: HOLES[rotation(count)], near: HOLES[rotation(count + 1)] };
+/** As indexes into a card's holes. Flipping a card changes their places. */
+export function topHoles(count: number, flipped: boolean): { far: number; near: number } {
+  const [first, second] = [rotation(count), rotation(count + 1)];
+  return flipped ? { far: second, near: first } : { far: first, near: second };
+}
+
+export function otherSlant(slant: Slant): Slant {
+  return slant === 'S' ? 'Z' : 'S';
+}
+
+/** Such a card shows the same colour whichever way it turns. */
+export function isOneColour({ holes }: Card): boolean {
+  return holes.every((hole) => hole === holes[0]);
 }
 
 export const clothOf = cachedBy((design: Design): Cloth => ({

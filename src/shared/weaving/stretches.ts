@@ -1,79 +1,141 @@
-import type { Card, Design, Stretch, WeaveHistory } from './types';
+import { coursesOf, lanesOf, zerosOf } from './lanes';
+import { withPastForNewCards } from './newCards';
+import { makePlan, planFitsPacks, planIsAsAsked, type Standing } from './plan';
+import { setOffFrom, stretchAt } from './rows';
+import { picksPerRepeat } from './turns';
+import type { Design, Pack } from './types';
+import type { Mark, Stretch, WeaveHistory } from './weaveTypes';
 
-export function stretchOf(design: Design, from: number): Stretch {
-  return {
-    from,
-    packs: design.packs.map(({ id, turns }) => ({ id, turns })),
-    packIdByCard: Object.fromEntries(design.cards.map((card) => [card.id, card.packId])),
-  };
-}
+const cardIdsIn = ({ cards }: Design, packId: string): string[] =>
+  cards.filter((card) => card.packId === packId).map(({ id }) => id);
 
-function latestStretch({ stretches }: WeaveHistory): Stretch {
-  return stretches[stretches.length - 1];
-}
-
-export function turnsLike(history: WeaveHistory, design: Design): boolean {
-  const { packs, packIdByCard } = latestStretch(history);
+/**
+ * The card whose reversals a pack goes on with. A pack that was there keeps its own, so a card that
+ * joins it turns with it. A new pack has those of the card that it was split off with.
+ */
+function leadOf(design: Design, { id, turns }: Pack, before?: Stretch): string {
+  const cardIds = cardIdsIn(design, id);
+  if (!before) return cardIds[0];
+  const { packs, packIdByCard } = before;
+  const wasIn = (cardId: string): boolean => packIdByCard[cardId] === id;
   return (
-    packs.length === design.packs.length &&
-    design.packs.every(({ id, turns }, at) => packs[at].id === id && packs[at].turns === turns) &&
-    design.cards.every((card) => packIdByCard[card.id] === card.packId)
+    cardIds.find(wasIn) ??
+    Object.keys(packIdByCard).find(wasIn) ??
+    cardIds.find((cardId) => packs[packIdByCard[cardId]]?.turns === turns) ??
+    cardIds[0]
   );
 }
 
-/** The first pick that follows today's turning. Rows before it were woven to an older one. */
-export function firstPickOfCurrentTurning(history: WeaveHistory): number {
-  return latestStretch(history).from;
-}
-
-function endingWith(history: WeaveHistory, stretch: Stretch): WeaveHistory {
-  const woven = history.stretches.filter(({ from }) => from < stretch.from);
-  return { ...history, stretches: [...woven, stretch] };
-}
-
-/** Going back before an edit is unweaving, so the old turns from there on are gone. */
-export function forgetOldTurnsFrom(history: WeaveHistory, pick: number): WeaveHistory {
-  const latest = latestStretch(history);
-  return latest.from > pick ? endingWith(history, { ...latest, from: pick }) : history;
-}
-
-/** The nearest card with a known past, from the same pack if there is one. */
-function standIn(cards: Card[], index: number, known: Record<string, string>): Card | undefined {
-  const nearestFirst = cards
-    .map((card, at) => ({ card, distance: Math.abs(at - index) }))
-    .filter(({ card }) => card.id in known)
-    .sort((a, b) => a.distance - b.distance)
-    .map(({ card }) => card);
-  return nearestFirst.find((card) => card.packId === cards[index].packId) ?? nearestFirst[0];
-}
-
-/** A card added during a weave is a copy of its neighbour, and so takes that card's past too. */
-function withPastForNewCards(history: WeaveHistory, cards: Card[]): WeaveHistory {
-  let { marks } = history;
-  const stretches = history.stretches.map((stretch, order) => {
-    const packIdByCard = { ...stretch.packIdByCard };
-    cards.forEach(({ id }, index) => {
-      if (id in packIdByCard) return;
-      const twin = standIn(cards, index, stretch.packIdByCard);
-      packIdByCard[id] = twin ? stretch.packIdByCard[twin.id] : stretch.packs[0].id;
-      if (!twin || order < history.stretches.length - 1) return;
-      marks = marks.map((mark) =>
-        mark.kind === 'untwist' && twin.id in mark.zeroByCard
-          ? { ...mark, zeroByCard: { ...mark.zeroByCard, [id]: mark.zeroByCard[twin.id] } }
-          : mark,
-      );
-    });
-    return { ...stretch, packIdByCard };
+function plainStretch(design: Design, from: number, position: number, before?: Stretch): Stretch {
+  const packs = design.packs.map((pack) => {
+    const fresh = { turns: pack.turns, leadCardId: leadOf(design, pack, before) };
+    const old = before?.packs[pack.id];
+    // The same object has its running turns cached.
+    return [
+      pack.id,
+      old?.turns === fresh.turns && old.leadCardId === fresh.leadCardId ? old : fresh,
+    ];
   });
-  return { ...history, stretches, marks };
+  return {
+    from,
+    position,
+    packs: Object.fromEntries(packs),
+    packIdByCard: Object.fromEntries(design.cards.map((card) => [card.id, card.packId])),
+    plan: null,
+  };
 }
 
-/** Woven picks are cloth: a changed turning applies from this pick on and leaves the rest alone. */
+/** How the cards stand before pick 1. */
+export function untwisted({ packs }: Design): Standing {
+  const standing = packs.map((pack) => ({ pack, twist: { low: 0, high: 0 }, sign: 1 as const }));
+  return { start: 0, direction: 1, packs: standing };
+}
+
+export function firstStretch(design: Design, limitTurns: number): Stretch {
+  return { ...plainStretch(design, 1, 0), plan: makePlan(design, limitTurns, untwisted(design)) };
+}
+
+/** Whether the weave already goes on with today's packs, turning and plan. */
+export function followsDesign(history: WeaveHistory, design: Design, limitTurns: number): boolean {
+  const { packs, packIdByCard, plan } = history.stretches[history.stretches.length - 1];
+  return (
+    Object.keys(packIdByCard).length === design.cards.length &&
+    design.cards.every((card) => packIdByCard[card.id] === card.packId) &&
+    design.packs.every(({ id, turns }) => packs[id].turns === turns) &&
+    planIsAsAsked(plan, design, limitTurns) &&
+    (!plan || planFitsPacks(plan, design))
+  );
+}
+
+/** Whether some card was given another turning at this pick than it has today. */
+export function hasOlderTurning(history: WeaveHistory, pick: number): boolean {
+  const then = stretchAt(history, pick);
+  const now = history.stretches[history.stretches.length - 1];
+  const turnsIn = ({ packs, packIdByCard }: Stretch, cardId: string): string | undefined =>
+    packs[packIdByCard[cardId]]?.turns;
+  return (
+    then !== now &&
+    (then.plan?.way !== now.plan?.way ||
+      then.plan?.limitTurns !== now.plan?.limitTurns ||
+      Object.keys(now.packIdByCard).some((id) => turnsIn(then, id) !== turnsIn(now, id)))
+  );
+}
+
+/** Reversals still to come go with each pack's lead card, unless a plan takes their place. */
+function marksFor({ from, packs, packIdByCard }: Stretch, marks: Mark[], planned: boolean): Mark[] {
+  return marks.flatMap((mark) => {
+    // Cards that are flipped on this pick stay flipped, whichever pack they go to.
+    const done = mark.kind === 'untwist' || mark.pick < (mark.kind === 'flip' ? from + 1 : from);
+    if (done) return [mark];
+    if (planned && mark.pick > from) return [];
+    const cardIds = Object.keys(packIdByCard).filter((id) =>
+      mark.cardIds.includes(packs[packIdByCard[id]].leadCardId),
+    );
+    return cardIds.length > 0 ? [{ ...mark, cardIds }] : [];
+  });
+}
+
+/** Each pack's real twist and present direction, read from a history that ends unplanned. */
+function standingIn(history: WeaveHistory, design: Design): Standing['packs'] {
+  const [before, { from, packs }] = history.stretches.slice(-2);
+  const lanes = lanesOf(history);
+  const zeros = zerosOf(history.marks);
+  return design.packs.map((pack) => {
+    const twists = cardIdsIn(design, pack.id).map((id) => {
+      const { legAt, countAt } = lanes.get(id)!;
+      return legAt(from).sign * (countAt(from - 1) - (zeros[id] ?? 0));
+    });
+    const course = coursesOf(before).get(before.packIdByCard[packs[pack.id].leadCardId]);
+    return {
+      pack,
+      twist: { low: Math.min(...twists), high: Math.max(...twists) },
+      sign: course?.legAt(from - 1).reversed ? -1 : 1,
+    };
+  });
+}
+
+/**
+ * Woven picks are cloth: today's turning applies from this pick on, at the same row, and replaces
+ * the later turns. If Reverse for me is on, it plans afresh from here.
+ */
 export function followDesignFrom(
-  history: WeaveHistory,
+  old: WeaveHistory,
   design: Design,
   pick: number,
+  limitTurns: number,
 ): WeaveHistory {
-  if (turnsLike(history, design)) return forgetOldTurnsFrom(history, pick);
-  return endingWith(withPastForNewCards(history, design.cards), stretchOf(design, pick));
+  const history = withPastForNewCards(old, design.cards);
+  const woven = history.stretches.filter(({ from }) => from <= pick);
+  const before = woven[woven.length - 1];
+  const { border, pattern, direction } = setOffFrom(before, pick, picksPerRepeat(design));
+  const stretch = plainStretch(design, pick, pattern, before);
+  const planned = design.reverseForMe !== 'off';
+  const marks = marksFor(stretch, history.marks, planned);
+  const plain = { ...history, marks, stretches: [...woven, stretch] };
+  if (!planned) return plain;
+
+  const standing = { start: pattern, direction, packs: standingIn(plain, design) };
+  const plan = makePlan(design, limitTurns, standing)!;
+  const position = plan.swing ? border : pattern;
+  return { ...plain, stretches: [...woven, { ...stretch, position, plan }] };
 }

@@ -1,5 +1,11 @@
-import { cachedBy } from './lists';
+import { cachedBy, modulo } from './lists';
 import type { Design, Pack, Turn } from './types';
+
+/** What each letter means. A new one does not compile until it is listed here. */
+const TURNS: Record<Turn, { quarters: number; opposite: Turn }> = {
+  F: { quarters: 1, opposite: 'B' },
+  B: { quarters: -1, opposite: 'F' },
+};
 
 /** Forward minus back turns, in quarter turns, once a pick is woven. Pick 0 is the start. */
 export type TurnCounter = (pick: number) => number;
@@ -9,6 +15,7 @@ export interface RunningTurns {
   net: number;
   lowest: number;
   highest: number;
+  /** Also counts back, into the repeats "before" pick 1. */
   countAt: TurnCounter;
 }
 
@@ -20,29 +27,44 @@ export const runningTurns = cachedBy(({ turns }: { turns: string }): RunningTurn
   let lowest = 0;
   let highest = 0;
   for (let index = 0; index < picks; index++) {
-    net += turns[index] === 'F' ? 1 : -1;
+    net += TURNS[turns[index] as Turn].quarters;
     counts[index + 1] = net;
     if (net < lowest) lowest = net;
     if (net > highest) highest = net;
   }
-  const countAt: TurnCounter = (pick) => Math.floor(pick / picks) * net + counts[pick % picks];
+  const countAt: TurnCounter = (pick) => {
+    const repeats = Math.floor(pick / picks);
+    return repeats * net + counts[pick - repeats * picks];
+  };
   return { picks, net, lowest, highest, countAt };
 });
 
+/** The same chart from its last row to its first, with each turn opposite. */
+export const runningBackwards = cachedBy(
+  ({ picks, net, lowest, highest, countAt }: RunningTurns): RunningTurns => ({
+    picks,
+    net: -net,
+    lowest: lowest - net,
+    highest: highest - net,
+    countAt: (pick) => countAt(-pick),
+  }),
+);
+
 export function turnAt(countAt: TurnCounter, pick: number): Turn {
-  return countAt(pick) > countAt(pick - 1) ? 'F' : 'B';
+  return countAt(pick) - countAt(pick - 1) === TURNS.F.quarters ? 'F' : 'B';
 }
 
 export function opposite(turn: string): Turn {
-  return turn === 'F' ? 'B' : 'F';
+  return TURNS[turn as Turn].opposite;
 }
 
 export function picksPerRepeat(design: Design): number {
   return design.packs[0].turns.length;
 }
 
-export function placeInRepeat(pick: number, picks: number): { repeat: number; position: number } {
-  return { repeat: Math.ceil(pick / picks), position: ((pick - 1) % picks) + 1 };
+/** The row of the chart, from 1, that a pick of the plain weave is on. */
+export function rowOfPick(pick: number, rows: number): number {
+  return modulo(pick - 1, rows) + 1;
 }
 
 export function packById(design: Design, packId: string): Pack {

@@ -1,3 +1,4 @@
+import { firstPickOutside, plainLeg } from './legs';
 import { cachedBy } from './lists';
 import { runningTurns } from './turns';
 import type { Pack } from './types';
@@ -20,19 +21,8 @@ export function isOverLimit(quarters: number, limit: number): boolean {
   return Math.abs(quarters) > limit * QUARTERS_PER_TURN;
 }
 
-/** Twist moves a quarter turn a pick, so it meets each count on the way to its furthest. */
-function firstPickReaching(pack: Pack, count: number): number {
-  const { picks, net, lowest, highest, countAt } = runningTurns(pack);
-  const shortBy = count > 0 ? count - highest : lowest - count;
-  const gain = Math.sign(count) * net;
-  if (shortBy > 0 && gain <= 0) return Infinity;
-  let pick = shortBy > 0 ? Math.ceil(shortBy / gain) * picks : 0;
-  while (countAt(pick) !== count) pick++;
-  return pick;
-}
-
 function firstPickOfSize(pack: Pack, size: number): number {
-  return Math.min(firstPickReaching(pack, size), firstPickReaching(pack, -size));
+  return firstPickOutside(plainLeg(runningTurns(pack), 1, 0), 0, { low: 1 - size, high: size - 1 });
 }
 
 function stateOf(pack: Pack, net: number, over: boolean): TwistState {

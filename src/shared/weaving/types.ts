@@ -24,11 +24,15 @@ export interface Pack {
   turns: string;
 }
 
+/** Off, or on with the way that borders reverse: by turning the other way or by being flipped. */
+export type ReverseForMe = 'off' | 'turning' | 'flipping';
+
 /** What the editor changes, and so what Undo restores. */
 export interface Design {
   palette: Colour[];
   cards: Card[];
   packs: Pack[];
+  reverseForMe: ReverseForMe;
 }
 
 export interface WarpInput {
@@ -49,54 +53,12 @@ export interface Band {
   updatedAt: string;
 }
 
-/** The turning that holds from one pick until the next stretch begins. */
-export interface Stretch {
-  from: number;
-  packs: { id: string; turns: string }[];
-  packIdByCard: Record<string, string>;
-}
-
-interface MarkOnPack {
-  pick: number;
-  packId: string;
-  /** Names the pack after it has been deleted. */
-  packName: string;
-}
-
-interface Reversal extends MarkOnPack {
-  kind: 'reversal';
-}
-
-interface Untwist extends MarkOnPack {
-  kind: 'untwist';
-  /** Each card's turn count when its threads were combed out. */
-  zeroByCard: Record<string, number>;
-}
-
-export type Mark = Reversal | Untwist;
-
-export interface WeaveHistory {
-  stretches: Stretch[];
-  /** In the order that they were made, which is not pick order after going back. */
-  marks: Mark[];
-  /** The threading when the weave was last opened, to tell that it has changed. */
-  threading: string;
-  /** Weave another repeat: holds for as long as the warp slip asks for the same picks. */
-  extension: { slipPicks: number; to: number } | null;
-}
-
-export interface WeaveSession {
-  bandId: string;
-  currentPick: number;
-  totalPicks: number | null;
-  history: WeaveHistory;
-  updatedAt: string;
-}
-
 export type Units = 'cm' | 'in';
 
 export interface Settings {
   twistLimit: number;
   units: Units;
   defaultTakeUp: number;
+  /** The end of the woven band that has the newest pick. The top is how the weaver sees it. */
+  newestPick: 'bottom' | 'top';
 }

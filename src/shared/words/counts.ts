@@ -35,8 +35,3 @@ export function cardsPhrase(numbers: number[], dash?: string): string {
 export function colourName({ label }: Colour, number: number): string {
   return label ? `Colour ${number}, ${label}` : `Colour ${number}`;
 }
-
-/** For narrow cells: "Pack 12" is P12, and a pack with a name of its own keeps it. */
-export function shortPackName(name: string, prefix = 'P'): string {
-  return name.replace(/^Pack (\d+)$/, `${prefix}$1`);
-}

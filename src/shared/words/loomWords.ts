@@ -1,68 +1,56 @@
-import { cardsTurning, type PackStep, type TopHoles } from '../weaving/loom';
-import type { TwistAlert } from '../weaving/loomTwist';
-import type { Design, Mark, Turn } from '../weaving/types';
-import { cardsPhrase, counted, runsOf, TURN_WORDS } from './counts';
+import { cardNumbersWhere, type CardStanding, type CardStep } from '../weaving/loom';
+import type { ChartPlace } from '../weaving/rows';
+import { HOLES } from '../weaving/stitches';
+import type { Design, Turn } from '../weaving/types';
+import type { Mark } from '../weaving/weaveTypes';
+import { cardsPhrase, runsOf, TURN_WORDS } from './counts';
 
-export function alertCaption(alert: TwistAlert): string {
-  switch (alert.kind) {
-    case 'countdown':
-      return `Over the limit in ${counted(alert.picks, 'pick')}`;
-    case 'turnsBack':
-      return `Turns back at pick ${alert.pick}`;
-    case 'building':
-      return 'Keeps building';
-    case 'staying':
-      return 'Stays over the limit';
-    case 'unwinding':
-      return 'Unwinding';
-  }
+/** "Forward 1–2, 5–6" and "Back 3–4", or the one of them that has cards. */
+export function turnsByCard(steps: Pick<CardStep, 'turn'>[]): string[] {
+  return (Object.keys(TURN_WORDS) as Turn[]).flatMap((turn) => {
+    const cardNumbers = cardNumbersWhere(steps, (step) => step.turn === turn);
+    return cardNumbers.length > 0 ? `${TURN_WORDS[turn]} ${runsOf(cardNumbers)}` : [];
+  });
 }
 
-export function alertAdvice(alert: TwistAlert | null): string {
-  switch (alert?.kind) {
-    case undefined:
-      return 'Nothing to do yet. Follow the arrow.';
-    case 'countdown':
-      return 'These cards will soon be hard to turn.';
-    case 'turnsBack':
-    case 'unwinding':
-      return 'Follow the arrow: the turns ahead take the twist out.';
-    case 'building':
-      return 'Each repeat adds more, until the cards will not turn. Reverse the pack or comb the twist out.';
-    case 'staying':
-      return 'The pattern neither adds to this twist nor takes it out. Comb it out if the cards are stiff.';
-  }
+/** "cards 1–2, 19–20", or null if no card is flipped on this pick. */
+export function cardsToFlip(steps: CardStep[]): string | null {
+  const cardNumbers = cardNumbersWhere(steps, ({ flips }) => flips);
+  return cardNumbers.length > 0 ? cardsPhrase(cardNumbers).toLowerCase() : null;
 }
 
-export function pickByCard(steps: PackStep[]): string {
-  return (['F', 'B'] as Turn[])
-    .map((turn) => ({ turn, cards: cardsTurning(steps, turn) }))
-    .filter(({ cards }) => cards.length > 0)
-    .map(({ turn, cards }) => `${TURN_WORDS[turn]} ${runsOf(cards)}`)
-    .join(' · ');
+/** Null unless they all stand alike. */
+export function topHolesPhrase(cards: CardStanding[]): string | null {
+  const [{ far, near }] = cards;
+  const alike = cards.every((card) => card.far === far && card.near === near);
+  return alike ? `${HOLES[far]} far, ${HOLES[near]} near` : null;
 }
 
-export function topHolesPhrase(tops: TopHoles[]): string {
-  const which = (cards: number[]): string =>
-    tops.length > 1 ? ` on ${cardsPhrase(cards).toLowerCase()}` : '';
-  return tops.map(({ far, near, cards }) => `${far} far, ${near} near${which(cards)}`).join('; ');
+export function rowPhrase({ row, rows, backwards }: ChartPlace): string {
+  return `Row ${row} of ${rows}${backwards ? ', backwards' : ''}`;
 }
 
-export function arrowName({ pack, turn, changed, cards, tops }: PackStep): string {
-  return [
-    pack.name,
-    TURN_WORDS[turn].toLowerCase(),
-    ...(changed ? ['changed'] : []),
-    cardsPhrase(cards, ' to ').toLowerCase(),
-    `on top ${topHolesPhrase(tops)}`,
-  ].join(', ');
-}
+const MARK_WORDS: Record<Mark['kind'], string> = {
+  reversal: 'reversed from',
+  flip: 'flipped from',
+  untwist: 'untwisted at',
+};
 
-export function markPhrase({ kind, pick, packId, packName }: Mark, { packs }: Design): string {
-  const name = packs.find(({ id }) => id === packId)?.name ?? `${packName} (deleted)`;
-  return `${name} ${kind === 'reversal' ? 'reversed from' : 'untwisted at'} pick ${pick}`;
+/** A mark belongs to cards. They go by their pack's name while they are still just that pack. */
+export function markPhrase(mark: Mark, { cards, packs }: Design): string {
+  const ids = new Set(mark.kind === 'untwist' ? Object.keys(mark.zeroByCard) : mark.cardIds);
+  const cardNumbers = cardNumbersWhere(cards, ({ id }) => ids.has(id));
+  const packId = cards[cardNumbers[0] - 1]?.packId;
+  const isPack = cards.every((card) => ids.has(card.id) === (card.packId === packId));
+  const who =
+    cardNumbers.length === 0
+      ? 'Removed cards'
+      : isPack
+        ? packs.find(({ id }) => id === packId)!.name
+        : cardsPhrase(cardNumbers);
+  return `${who} ${MARK_WORDS[mark.kind]} pick ${mark.pick}`;
 }
 
 export function pickOfTotal(pick: number, total: number | null): string {
-  return total === null ? `pick ${pick}` : `pick ${Math.min(pick, total)} of ${total}`;
+  return total === null ? `pick ${pick}` : `pick ${pick} of ${total}`;
 }
