@@ -44,6 +44,25 @@ test('Delete is confirmed in another place, and can be taken back', async ({ app
   await expect.poll(() => app.stored()).toEqual(before);
 });
 
+test('a slip on Continue does not finish, and one on Finish does not undo it', async ({ app }) => {
+  const short = { ...band, warp: { ...band.warp, lengthCm: 10 } };
+  const session = startSession(short, NOW);
+  await app.openWith({ bands: [short], sessions: [goToPick(session, session.totalPicks)] });
+  await app.tap('Weave');
+  await app.touch(app.control(/^Continue pick/), 2);
+  await app.touch(app.control('Finish'), 2);
+  await expect(app.text('Finished Test.')).toBeVisible();
+  await expect.poll(async () => (await app.stored()).sessions).toEqual([]);
+});
+
+test('a slip on the Balance notice flips no turn', async ({ app }) => {
+  await app.edit(bandTurning('F'.repeat(20)), 'Turning');
+  await app.tap('Balance Pack 1');
+  await app.touch(app.control('Dismiss'), 2);
+  await app.tap('Undo');
+  await expect(app.control('Undo')).toBeDisabled();
+});
+
 test('a toast takes the tap that lands on it, and stays on its screen', async ({ app }) => {
   await app.edit(band);
   await app.tap('Card 1 pack', 'Delete Pack 3');

@@ -16,6 +16,14 @@ export function createSaver(onResult: (failed: boolean) => void): Saver {
   let running = false;
   let wanted = false;
 
+  /** A write that was replaced meanwhile keeps its turn: a weave cannot be saved before its band. */
+  async function writeLatest(key: string): Promise<void> {
+    for (let write = pending.get(key); write; write = pending.get(key)) {
+      await write();
+      if (pending.get(key) === write) pending.delete(key);
+    }
+  }
+
   async function run(): Promise<void> {
     wanted = true;
     if (running) return;
@@ -23,10 +31,9 @@ export function createSaver(onResult: (failed: boolean) => void): Saver {
     while (wanted) {
       wanted = false;
       let failed = false;
-      for (const [key, write] of pending) {
+      for (const key of pending.keys()) {
         try {
-          await write();
-          if (pending.get(key) === write) pending.delete(key);
+          await writeLatest(key);
         } catch (error) {
           keepFailure('Saving', error);
           failed = true;

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { bandTurning, NOW } from '../../../testing/bands';
 import { openedStore, settled } from '../../../testing/openedStore';
 import { deletePack, setOnSwivels } from '../weaving/packEdits';
@@ -78,6 +78,18 @@ it('brings a deleted band back with its weave and its dates', async () => {
   await settled();
   expect(await stored()).toEqual(before);
   expect(before.sessions.band.updatedAt).toBe(NOW);
+});
+
+it('writes a band back before its weave, also while it is still being deleted', async () => {
+  const { repository, dispatch, stored } = await openedStore();
+  const before = await stored();
+  const [saveBand, saveSession] = ['saveBand', 'saveSession'].map((name) =>
+    vi.spyOn(repository, name),
+  );
+  [deleteBand('band'), acceptUndo()].forEach(dispatch);
+  await settled();
+  expect(saveBand).toHaveBeenCalledBefore(saveSession);
+  expect(await stored()).toEqual(before);
 });
 
 it('offers Undo for a deleted pack only until the next change', async () => {
