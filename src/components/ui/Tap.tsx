@@ -8,7 +8,8 @@ import {
 } from 'react-native';
 import { noteTap } from './secondTap';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,8 +21,10 @@ export function Tap({ style, disabled, onPress, ...rest }: Props): ReactElement 
       disabled={disabled}
       onPress={(event) => {
         noteTap(event);
-        onPress?.(event);
+        onPress?.();
       }}
+      // Without it VoiceOver presses by a touch, which could be taken for a slip.
+      onAccessibilityTap={disabled ? undefined : () => onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
