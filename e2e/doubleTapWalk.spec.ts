@@ -1,6 +1,6 @@
-import { goToPick, startSession } from '../src/shared/weaving/session';
-import { bandTurning, NOW, seeded } from '../testing/bands';
+import { bandTurning, seeded } from '../testing/bands';
 import { PHONE, SMALL_PHONE } from '../testing/chromium';
+import { weaveAt } from '../testing/weaves';
 import { expect, test } from './app';
 import { Walker } from './walker';
 
@@ -13,10 +13,9 @@ const WAY_OUT = /^(Go back|Done|Cancel|Delete$|Finish|Start again)/;
 function library() {
   const band = bandTurning('F'.repeat(18), 'FFB'.repeat(6), 'FB'.repeat(9));
   const short = { ...band, id: 'short', name: 'Test 2', warp: { ...band.warp, lengthCm: 10 } };
-  const atEnd = startSession(short, NOW);
   return {
     bands: [band, short, { ...band, id: 'spare', name: 'Test 3' }],
-    sessions: [goToPick(startSession(band, NOW), 17), goToPick(atEnd, atEnd.totalPicks)],
+    sessions: [weaveAt(band, 17), weaveAt(short, Infinity)],
   };
 }
 

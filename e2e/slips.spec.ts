@@ -46,8 +46,7 @@ test('Delete is confirmed in another place, and can be taken back', async ({ app
 
 test('a slip on Continue does not finish, and one on Finish does not undo it', async ({ app }) => {
   const short = { ...band, warp: { ...band.warp, lengthCm: 10 } };
-  const session = startSession(short, NOW);
-  await app.openWith({ bands: [short], sessions: [goToPick(session, session.totalPicks)] });
+  await app.openWith({ bands: [short], sessions: [weaveAt(short, Infinity)] });
   await app.tap('Weave');
   await app.touch(app.control(/^Continue pick/), 2);
   await app.touch(app.control('Finish'), 2);
