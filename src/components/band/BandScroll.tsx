@@ -11,6 +11,8 @@ import { Tick, TICK_WIDTH } from './Tick';
 
 const STRIP_PICKS = 16;
 const CELL_SIZES = { min: 5, max: 28 };
+// To have every tick in view, stitches may be this small. So many picks are left round the ticks.
+const OVERVIEW = { cell: 2.5, marginPicks: 8 };
 
 interface Props {
   cloth: Cloth;
@@ -20,18 +22,27 @@ interface Props {
   height: number;
   /** Picks to point at from the side. A band too long to fit opens at the first of them. */
   ticks: number[];
+  /** Draws smaller, if that brings all the ticks into view at once. */
+  overview?: boolean;
 }
 
 /** A whole band, picks going up: fitted to the box if that leaves it legible, else scrolling. */
 export function BandScroll(props: Props): ReactElement {
-  const { cloth, firstPick = 1, picks, width, height, ticks } = props;
+  const { cloth, firstPick = 1, picks, width, height, ticks, overview } = props;
   const before = firstPick - 1;
   const cards = cloth.cards.length;
   const fitted = clamp(cellFilling(height - 2 * space.s, picks), CELL_SIZES.min, CELL_SIZES.max);
-  const cell = Math.min(fitted, (width - TICK_WIDTH - space.l) / cards);
+  const apart = ticks[ticks.length - 1] - ticks[0];
+  const spanning = cellFilling(height, apart + OVERVIEW.marginPicks);
+  const spans = overview && spanning >= OVERVIEW.cell;
+  const cell = Math.min(
+    fitted,
+    spans ? spanning : Infinity,
+    (width - TICK_WIDTH - space.l) / cards,
+  );
   const row = rowHeightOf(cell);
   const scroller = useRef<ScrollViewInstance>(null);
-  const opensAt = picks + before - ticks[0];
+  const opensAt = picks + before - ticks[0] - (spans ? Math.floor(apart / 2) : 0);
   const half = Math.floor(height / row / 2);
   const focus = useMemo(
     () => ({ index: Math.max(0, opensAt - half + 1), through: opensAt + half }),

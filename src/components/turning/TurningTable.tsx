@@ -1,13 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { colours, fonts, TARGET } from '@/shared/theme/tokens';
+import { isRed, type Forecast } from '@/shared/weaving/forecast';
 import { clamp } from '@/shared/weaving/lists';
 import { runningTurns } from '@/shared/weaving/turns';
-import { isOverLimit, packTwist } from '@/shared/weaving/twist';
+import { isOverLimit } from '@/shared/weaving/twist';
 import type { Pack, Turn } from '@/shared/weaving/types';
 import { TURN_WORDS } from '@/shared/words/counts';
+import type { Tone } from '@/shared/words/editorTwist';
 import { packLabels } from '@/shared/words/packLabels';
 import { Grid } from '../grid/Grid';
+import { TONE_INKS } from '../twist/tones';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import type { Focus } from '../ui/useScrollWindow';
@@ -22,26 +25,26 @@ const WIDTH_A_LETTER = 9;
 const CELLS_ALWAYS_MOUNTED = 48;
 
 interface CellProps {
-  pick: number;
-  column: number;
+  pickIndex: number;
+  packIndex: number;
   packName: string;
   turn: Turn;
   over: boolean;
   width: number;
-  onFlip: (pick: number, column: number) => void;
+  onFlip: (pickIndex: number, packIndex: number) => void;
 }
 
 /** One bare view, as Balance redraws a screenful of them. The flip itself answers the tap. */
 const TurnCell = memo(function TurnCell(props: CellProps) {
-  const { pick, column, packName, turn, over, width, onFlip } = props;
+  const { pickIndex, packIndex, packName, turn, over, width, onFlip } = props;
   const word = TURN_WORDS[turn].toLowerCase();
   return (
     <NativeText
       role="button"
-      aria-label={`Pick ${pick + 1}, ${packName}, ${word}${over ? ', over the limit' : ''}`}
+      aria-label={`Pick ${pickIndex + 1}, ${packName}, ${word}${over ? ', over the limit' : ''}`}
       allowFontScaling={false}
       suppressHighlighting
-      onPress={() => onFlip(pick, column)}
+      onPress={() => onFlip(pickIndex, packIndex)}
       style={[styles.cell, turn === 'B' && styles.back, over && styles.over, { width }]}
     >
       {over ? `${turn} !` : turn}
@@ -53,16 +56,17 @@ interface HeadProps {
   name: string;
   label: string;
   hex: string;
-  flagged: boolean;
+  /** Absent while the pack stays within the limit. */
+  warning?: Tone;
   width: number;
 }
 
-const PackHead = memo(function PackHead({ name, label, hex, flagged, width }: HeadProps) {
+const PackHead = memo(function PackHead({ name, label, hex, warning, width }: HeadProps) {
   const shown = `! ${name}`.length * WIDTH_A_LETTER <= width ? name : label;
   return (
     <View style={[styles.head, { width, borderColor: hex }]}>
-      <Text preset="tag" colour={flagged ? colours.danger : hex} numberOfLines={1}>
-        {flagged ? `! ${shown}` : shown}
+      <Text preset="tag" colour={warning ? TONE_INKS[warning] : hex} numberOfLines={1}>
+        {warning ? `! ${shown}` : shown}
       </Text>
     </View>
   );
@@ -70,18 +74,18 @@ const PackHead = memo(function PackHead({ name, label, hex, flagged, width }: He
 
 interface Props {
   packs: Pack[];
-  limit: number;
+  forecast: Forecast;
   width: number;
   selected: Focus;
   column?: Focus;
   addedFrom?: number;
-  onSelect: (pick: number) => void;
+  onSelect: (pickIndex: number) => void;
   onMove: (from: number, to: number) => void;
-  onFlip: (pick: number, column: number) => void;
+  onFlip: (pickIndex: number, packIndex: number) => void;
 }
 
 export function TurningTable(props: Props): ReactElement {
-  const { packs, limit, width, selected, column, addedFrom, onSelect, onMove } = props;
+  const { packs, forecast, width, selected, column, addedFrom, onSelect, onMove } = props;
   const onFlip = useStableCallback(props.onFlip);
   const size = clamp(
     Math.floor((width - TARGET) / Math.min(packs.length, COLUMNS_IN_VIEW)),
@@ -89,6 +93,11 @@ export function TurningTable(props: Props): ReactElement {
     160,
   );
   const running = packs.map(runningTurns);
+  const warningOf = (packIndex: number): Tone | undefined => {
+    const pack = forecast.packs[packIndex];
+    if (!forecast.passing.includes(pack)) return undefined;
+    return isRed(pack) ? 'danger' : 'caution';
+  };
   return (
     <Grid
       width={width}
@@ -112,17 +121,20 @@ export function TurningTable(props: Props): ReactElement {
           name={packs[at].name}
           label={packLabels(packs)[at]}
           hex={packs[at].displayHex}
-          flagged={packTwist(packs[at], limit).state === 'reverse'}
+          warning={warningOf(at)}
           width={size}
         />
       )}
-      renderCell={(pick, at) => (
+      renderCell={(pickIndex, at) => (
         <TurnCell
-          pick={pick}
-          column={at}
+          pickIndex={pickIndex}
+          packIndex={at}
           packName={packs[at].name}
-          turn={packs[at].turns[pick] as Turn}
-          over={!packs[at].onSwivels && isOverLimit(running[at].countAt(pick + 1), limit)}
+          turn={packs[at].turns[pickIndex] as Turn}
+          over={
+            forecast.packs[at].overAt !== null &&
+            isOverLimit(running[at].countAt(pickIndex + 1), forecast.limitTurns)
+          }
           width={size}
           onFlip={onFlip}
         />

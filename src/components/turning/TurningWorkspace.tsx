@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/shared/theme/tokens';
+import { space, TARGET } from '@/shared/theme/tokens';
 import { clamp } from '@/shared/weaving/lists';
 import { clothOf } from '@/shared/weaving/stitches';
 import type { Design } from '@/shared/weaving/types';
@@ -9,6 +9,9 @@ import { layout, useHeight, useScreen } from '../ui/layout';
 import { TurningTable } from './TurningTable';
 
 const BESIDE_UP_TO = { cards: 32, packs: 3 };
+// The table comes first: its head and four picks.
+const TABLE_NEEDS = 5 * TARGET;
+const LEAST_DRAWING = 48;
 
 interface Props extends Omit<ComponentProps<typeof TurningTable>, 'packs' | 'width'> {
   design: Design;
@@ -24,10 +27,11 @@ export function TurningWorkspace({ design, ...table }: Props): ReactElement {
   const tallest = cards.length > 60 ? 60 : 104;
   const drawing = beside
     ? { width: clamp(cards.length * 7 + space.xl, 112, screen.width * 0.44), height }
-    : { width: screen.width, height: clamp((screen.height - 400) / 4, 48, tallest) };
+    : { width: screen.width, height: clamp(height / 6, LEAST_DRAWING, tallest) };
+  const drawn = beside || height - drawing.height >= TABLE_NEEDS;
   return (
     <View onLayout={onLayout} style={[styles.workspace, beside && styles.beside]}>
-      <LiveBand cloth={clothOf(design)} pick={table.selected.index + 1} {...drawing} />
+      {drawn && <LiveBand cloth={clothOf(design)} pick={table.selected.index + 1} {...drawing} />}
       <TurningTable
         packs={packs}
         width={beside ? screen.width - drawing.width : screen.width}

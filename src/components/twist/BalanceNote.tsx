@@ -8,42 +8,41 @@ import { Note } from '../ui/Note';
 export interface BalanceReport {
   headline: string;
   detail: string;
-  /** Index of the first added pick. Absent if the balance was refused. */
+  caution: boolean;
+  /** What Undo would take back. Absent if nothing was changed. */
+  did?: 'Balance' | 'Reverse for me';
+  ofOnePack?: boolean;
+  /** Index of the first added pick. */
   addedFrom?: number;
-  othersWorse: boolean;
+  /** A better choice, whose button takes this one back first. */
+  instead?: 'Balance all packs' | 'Reverse for me';
 }
 
 interface Props {
   report: BalanceReport;
   onUndo: () => void;
-  onBalanceAll: () => void;
+  onInstead: () => void;
   onDismiss: () => void;
 }
 
-export function BalanceNote({ report, onUndo, onBalanceAll, onDismiss }: Props): ReactElement {
-  const { headline, detail, addedFrom, othersWorse } = report;
-  const refused = addedFrom === undefined;
+export function BalanceNote({ report, onUndo, onInstead, onDismiss }: Props): ReactElement {
+  const { headline, detail, caution, did, instead } = report;
   return (
     <View style={styles.place}>
-      <Note
-        headline={headline}
-        detail={detail}
-        caution={othersWorse || refused}
-        onDismiss={onDismiss}
-      >
-        {!refused && (
+      <Note headline={headline} detail={detail} caution={caution} onDismiss={onDismiss}>
+        {did && (
           <>
             <Button
               kind={detail ? 'outlined' : 'plain'}
               title="Undo"
-              name="Undo Balance"
+              name={`Undo ${did}`}
               onPress={onUndo}
             />
-            {othersWorse && (
+            {instead && (
               <Button
                 kind="primary"
-                title="Balance all packs instead"
-                onPress={onBalanceAll}
+                title={`${instead} instead`}
+                onPress={onInstead}
                 style={layout.fill}
               />
             )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
-import type { Pack } from '@/shared/weaving/types';
+import { isRed, type PackForecast } from '@/shared/weaving/forecast';
 import { flagSummary } from '@/shared/words/editorTwist';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -9,22 +9,23 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { ReverseBadge } from './ReverseBadge';
 
-/** Stands between the weaver and the warp while any pack is flagged. */
-export function FlagBanner({
-  flagged,
-  onPress,
-}: {
-  flagged: Pack[];
+interface Props {
+  passing: PackForecast[];
   onPress: () => void;
-}): ReactElement {
-  const text = `${flagSummary(flagged)}. See why before you warp.`;
+}
+
+/** Stands between the weaver and the warp while any pack will pass the limit. */
+export function FlagBanner({ passing, onPress }: Props): ReactElement {
+  const text = `${flagSummary(passing.map(({ pack }) => pack))}. See why before you warp.`;
+  const red = passing.some(isRed);
+  const ink = red ? colours.deepDanger : colours.caution;
   return (
-    <Tap aria-label={text} onPress={onPress} style={styles.banner}>
-      <ReverseBadge />
-      <Text preset="caption" colour={colours.deepDanger} style={layout.fill}>
+    <Tap aria-label={text} onPress={onPress} style={[styles.banner, red && styles.red]}>
+      {red ? <ReverseBadge /> : <Icon name="caution" size={20} colour={ink} />}
+      <Text preset="caption" colour={ink} style={layout.fill}>
         {text}
       </Text>
-      <Icon name="onward" size={18} colour={colours.deepDanger} />
+      <Icon name="onward" size={18} colour={ink} />
     </Tap>
   );
 }
@@ -34,8 +35,10 @@ const styles = StyleSheet.create({
     ...layout.row,
     minHeight: TARGET,
     marginHorizontal: space.m,
+    marginBottom: space.xs,
     padding: space.s,
     borderRadius: radius.control,
-    backgroundColor: colours.dangerWash,
+    backgroundColor: colours.cautionWash,
   },
+  red: { backgroundColor: colours.dangerWash },
 });

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { colours } from '@/shared/theme/tokens';
-import { packTwist } from '@/shared/weaving/twist';
-import type { Pack } from '@/shared/weaving/types';
-import { cardsPhrase, counted, turnsPhrase } from '@/shared/words/counts';
-import { ALREADY_BALANCED, loomForecast } from '@/shared/words/editorTwist';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, space } from '@/shared/theme/tokens';
+import { isRed, type Forecast, type Project } from '@/shared/weaving/forecast';
+import { cardNumbersOf, rowOfPick } from '@/shared/weaving/turns';
+import { packBalanceWords, planChoice } from '@/shared/words/balanceChoices';
+import type { Height } from '@/shared/words/balanceWords';
+import { cardsPhrase, turnsPhrase } from '@/shared/words/counts';
+import { loomForecast } from '@/shared/words/editorTwist';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
@@ -13,50 +15,74 @@ import { ReverseBadge } from './ReverseBadge';
 import { SwivelsChoice } from './SwivelsChoice';
 import { TwistChart } from './TwistChart';
 
-interface Props {
-  pack: Pack;
-  cards: number[];
-  limit: number;
-  totalPicks: number | null;
-  onShowPick: (pick: number) => void;
+export interface PackTwistProps {
+  project: Project;
+  forecast: Forecast;
+  packIndex: number;
+  onShowRow: (row: number) => void;
   onBalance: () => void;
   onSwivels: (onSwivels: boolean) => void;
 }
 
-export function PackTwistSheet(props: Props): ReactElement {
-  const { pack, cards, limit, totalPicks, onShowPick, onBalance, onSwivels } = props;
-  const twist = packTwist(pack, limit);
-  const { net, state, firstPickOver } = twist;
-  const picks = pack.turns.length;
-  const row = ((firstPickOver! - 1) % picks) + 1;
+export function PackTwistSheet(props: PackTwistProps & { onTryPlan: () => void }): ReactElement {
+  const { project, forecast, packIndex, onShowRow, onBalance, onSwivels, onTryPlan } = props;
+  const { pack, net, overAt } = forecast.packs[packIndex];
+  const plan = useMemo(() => planChoice(project), [project]);
+  const balance = useMemo(() => packBalanceWords(project, pack), [project, pack]);
+  const row = rowOfPick(overAt ?? 1, pack.turns.length);
   return (
     <Sheet title={pack.name}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text preset="strong">{turnsPhrase(net)} after one repeat</Text>
           <Text preset="caption" colour={colours.quiet}>
-            {cardsPhrase(cards)}
+            {cardsPhrase(cardNumbersOf(project.band.design, pack.id))}
           </Text>
         </View>
-        {state === 'reverse' && <ReverseBadge />}
+        {isRed(forecast.packs[packIndex]) && <ReverseBadge />}
       </View>
-      <TwistChart pack={pack} twist={twist} limit={limit} />
-      <Text>{loomForecast(twist, limit, totalPicks)}</Text>
-      <View style={layout.row}>
-        <Button kind="primary" title="Balance" disabled={net === 0} onPress={onBalance} />
-        <Text preset="note" colour={colours.quiet} style={layout.fill}>
-          {net === 0
-            ? ALREADY_BALANCED
-            : `Adds ${counted(Math.abs(net), `${net > 0 ? 'back' : 'forward'} pick`)} to the repeat.`}
-        </Text>
-      </View>
-      {firstPickOver !== null && state !== 'swivels' && (
+      <TwistChart forecast={forecast} packIndex={packIndex} />
+      <Text preset="note">{loomForecast(forecast, packIndex)}</Text>
+      <View style={styles.remedy}>
         <Button
-          title={`Show pick ${firstPickOver}${firstPickOver > picks ? `, row ${row} of the table` : ''}`}
-          onPress={() => onShowPick(row)}
+          kind={overAt !== null && !forecast.planned ? 'primary' : 'outlined'}
+          title="Reverse for me"
+          onPress={onTryPlan}
+        />
+        <Outcome detail={plan.detail} height={plan.height} />
+      </View>
+      <View style={styles.remedy}>
+        {balance.harm && (
+          <Text preset="caption" colour={colours.caution}>
+            {balance.harm}
+          </Text>
+        )}
+        <Button title="Balance" disabled={net === 0} onPress={onBalance} />
+        <Outcome detail={balance.detail} height={balance.height} />
+      </View>
+      {overAt !== null && (
+        <Button
+          title={`Show pick ${overAt}${overAt > row ? `, row ${row} of the table` : ''}`}
+          onPress={() => onShowRow(row)}
         />
       )}
       <SwivelsChoice pack={pack} onChange={onSwivels} />
     </Sheet>
   );
 }
+
+function Outcome({ detail, height }: { detail: string; height?: Height }): ReactElement {
+  return (
+    <Text preset="caption" colour={colours.quiet}>
+      {detail}
+      {height && (
+        <Text
+          preset="caption"
+          colour={height.over ? colours.danger : colours.ink}
+        >{` ${height.text}`}</Text>
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ remedy: { gap: space.xs } });

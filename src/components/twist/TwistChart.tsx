@@ -1,60 +1,61 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { twistPlot } from '@/shared/drawing/twistChart';
+import { twistCurve, twistPlot } from '@/shared/drawing/twistChart';
 import { colours, space } from '@/shared/theme/tokens';
-import { range } from '@/shared/weaving/lists';
-import { runningTurns } from '@/shared/weaving/turns';
-import { QUARTERS_PER_TURN, type PackTwist } from '@/shared/weaving/twist';
-import type { Pack } from '@/shared/weaving/types';
+import type { Forecast } from '@/shared/weaving/forecast';
+import { QUARTERS_PER_TURN } from '@/shared/weaving/twist';
 import { fullTurns } from '@/shared/words/counts';
 import { useScreen } from '../ui/layout';
 import { Text } from '../ui/Text';
 
-const HEIGHT = 150;
+const HEIGHT = 112;
 const AXIS_WIDTH = 30;
-const MOST_REPEAT_LINES = 24;
 const LABEL_HEIGHT = 15;
+const LEGENDS = {
+  written: 'Thick line: the first repeat',
+  planned: 'With Reverse for me',
+  swivels: 'The swivels keep it at 0',
+};
 
 interface Props {
-  pack: Pack;
-  twist: PackTwist;
-  limit: number;
+  forecast: Forecast;
+  packIndex: number;
 }
 
-export function TwistChart({ pack, twist, limit }: Props): ReactElement {
+export function TwistChart({ forecast, packIndex }: Props): ReactElement {
+  const { limitTurns } = forecast;
+  const { pack, net } = forecast.packs[packIndex];
   const width = useScreen().width - 2 * space.l - AXIS_WIDTH;
-  const plot = twistPlot(pack, twist, limit, { width, height: HEIGHT });
-  const { x, y, repeats, lastPick } = plot;
-  const { picks, countAt } = runningTurns(pack);
-  const edge = limit * QUARTERS_PER_TURN;
+  const curve = twistCurve(forecast, packIndex);
+  const { kind, from, to, twistAt, rules, overAt } = curve;
+  const { x, y, thick, thin } = twistPlot(curve, limitTurns, { width, height: HEIGHT });
+  const edge = limitTurns * QUARTERS_PER_TURN;
   const across = (quarters: number): string => `M0 ${y(quarters)}H${width}`;
-  const repeatEnds = range(1, repeats <= MOST_REPEAT_LINES ? repeats - 1 : 1);
-  const over = pack.onSwivels ? null : twist.firstPickOver;
   const roomForZero = y(0) - y(edge) >= LABEL_HEIGHT;
-  const levels = roomForZero ? [edge, 0, -edge] : [twist.net < 0 ? -edge : edge];
+  const levels = roomForZero ? [edge, 0, -edge] : [net < 0 ? -edge : edge];
 
   return (
     <View
       role="img"
       accessible
-      aria-label={`Chart of twist against pick over ${repeats} repeats, with the limit at ${limit} turns`}
+      aria-label={`Chart of twist against pick, up to pick ${to}, with the limit at ${limitTurns} turns. ${LEGENDS[kind]}`}
       style={styles.chart}
     >
       <Svg aria-hidden width={width} height={HEIGHT}>
         <Rect width={width} height={HEIGHT} fill={colours.dangerWash} />
         <Rect y={y(edge)} width={width} height={y(-edge) - y(edge)} fill={colours.paper} />
         <Path
-          d={across(0) + repeatEnds.map((repeat) => `M${x(repeat * picks)} 0V${HEIGHT}`).join('')}
+          d={across(0) + rules.map((pick) => `M${x(pick)} 0V${HEIGHT}`).join('')}
           stroke={colours.line}
         />
         <Path d={across(edge) + across(-edge)} stroke={colours.danger} strokeDasharray="5 4" />
-        <Path d={plot.later} stroke={pack.displayHex} strokeWidth={1.5} {...LINE} />
-        <Path d={plot.first} stroke={pack.displayHex} strokeWidth={3.5} {...LINE} />
-        {over !== null && (
+        <Path d={thin} stroke={pack.displayHex} strokeWidth={1.5} {...LINE} />
+        <Path d={thick} stroke={pack.displayHex} strokeWidth={3.5} {...LINE} />
+        {overAt !== null && (
           <Circle
-            cx={x(over)}
-            cy={y(countAt(over))}
+            cx={x(overAt)}
+            cy={y(twistAt(overAt))}
             r={5}
             fill={colours.danger}
             stroke={colours.paper}
@@ -74,10 +75,10 @@ export function TwistChart({ pack, twist, limit }: Props): ReactElement {
       ))}
       <View style={styles.legend}>
         <Text preset="small" colour={colours.quiet}>
-          Thick line: the first repeat
+          {LEGENDS[kind]}
         </Text>
         <Text preset="small" colour={colours.quiet}>
-          pick {lastPick}
+          picks {from + 1}–{to}
         </Text>
       </View>
     </View>

@@ -1,40 +1,49 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { colours, growth, space, TARGET } from '@/shared/theme/tokens';
-import { flaggedPacks, packTwist } from '@/shared/weaving/twist';
-import type { Pack } from '@/shared/weaving/types';
-import { counted } from '@/shared/words/counts';
-import { twistStatus } from '@/shared/words/editorTwist';
+import { packsToBalance, packsTwistedByBalancing } from '@/shared/weaving/balance';
+import { isRed, type Forecast } from '@/shared/weaving/forecast';
+import { clamp } from '@/shared/weaving/lists';
+import type { Design } from '@/shared/weaving/types';
+import { footerHeading, twistStatus } from '@/shared/words/editorTwist';
 import { Button } from '../ui/Button';
 import { layout, useScreen } from '../ui/layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { useScrollWindow, type Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
+import { TONE_INKS } from './tones';
 import { TwistRow } from './TwistRow';
 
 const ROW_HEIGHT = 56;
+// Of the room. The rows take the larger share only if that shows every pack.
+const SHARE = { some: 0.18, all: 0.24 };
 
 interface Props {
-  packs: Pack[];
-  limit: number;
-  totalPicks: number | null;
-  /** Rows to show. Half a row more than fits says that the list scrolls. */
-  rows: number;
-  focus?: Focus;
-  canBalanceAll: boolean;
-  onFocus: (index: number) => void;
+  design: Design;
+  forecast: Forecast;
+  /** A weave can hold twist that the design does not. */
+  onLoom: boolean;
+  /** The height that the footer shares with the table. */
+  room: number;
+  focus: Focus;
+  onFocus: (packIndex: number) => void;
   onOpen: (packId: string) => void;
   onBalance: (packId: string) => void;
   onBalanceAll: () => void;
 }
 
 export function TwistFooter(props: Props): ReactElement {
-  const { packs, limit, totalPicks, rows, focus, canBalanceAll, onFocus, onBalanceAll } = props;
+  const { design, forecast, onLoom, room, focus, onFocus, onBalanceAll } = props;
+  const { packs, passing, planned } = forecast;
   const onOpen = useStableCallback(props.onOpen);
   const onBalance = useStableCallback(props.onBalance);
   const size = Math.round(ROW_HEIGHT * Math.min(useScreen().textScale, growth.grid));
-  const viewport = Math.min(packs.length, rows) * size;
+  const allFit = packs.length * size <= room * SHARE.all;
+  const rows = allFit
+    ? packs.length
+    : clamp(Math.floor((room * SHARE.some) / size), 1, packs.length);
+  const viewport = rows * size;
   const scroller = useRef<ScrollViewInstance>(null);
   const list = useScrollWindow(scroller, {
     count: packs.length,
@@ -44,55 +53,55 @@ export function TwistFooter(props: Props): ReactElement {
     focus,
   });
 
-  const flagged = flaggedPacks(packs, limit).map((pack) => packs.indexOf(pack));
-  const showNextFlagged = (): void =>
-    onFocus(flagged.find((index) => index > (focus?.index ?? -1)) ?? flagged[0]);
+  const stops = (passing.length > 0 ? passing : packs).map((pack) => packs.indexOf(pack));
+  const showNext = (): void => onFocus(stops.find((index) => index > focus.index) ?? stops[0]);
+  const steps = rows < packs.length;
+  const { tone, text } = footerHeading(forecast);
+  const heading = (
+    <Text preset="tag" colour={TONE_INKS[tone]}>
+      {steps ? `${text}\u00A0›` : text}
+    </Text>
+  );
 
   return (
     <View style={styles.footer}>
       <View style={styles.head}>
-        {flagged.length > 0 && packs.length > rows ? (
-          <Tap
-            accessibilityHint="Shows the next one"
-            onPress={showNextFlagged}
-            style={styles.title}
-          >
-            <Text preset="tag" colour={colours.danger}>
-              {counted(flagged.length, 'pack')} of {packs.length} to reverse ›
-            </Text>
+        {steps ? (
+          <Tap accessibilityHint="Shows the next one" onPress={showNext} style={styles.title}>
+            {heading}
           </Tap>
         ) : (
-          <View style={styles.title}>
-            <Text preset="tag" colour={colours.quiet}>
-              Twist after one repeat
-            </Text>
-          </View>
+          <View style={styles.title}>{heading}</View>
         )}
         <Button
           kind="plain"
           title="Balance all packs"
-          disabled={!canBalanceAll}
+          disabled={
+            !onLoom && !planned && passing.length === 0 && packsToBalance(design).length === 0
+          }
           onPress={onBalanceAll}
         />
       </View>
       <ScrollView
         ref={scroller}
+        snapToInterval={size}
+        persistentScrollbar
         style={{ flexGrow: 0, height: viewport }}
         contentContainerStyle={{ height: packs.length * size }}
         {...list.scrollProps}
       >
-        {list.mounted.map((index) => {
-          const pack = packs[index];
-          const twist = packTwist(pack, limit);
+        {list.mounted.map((packIndex) => {
+          const { pack, net } = packs[packIndex];
           return (
             <TwistRow
-              key={list.keyOf(index)}
+              key={list.keyOf(packIndex)}
               packId={pack.id}
               name={pack.name}
               hex={pack.displayHex}
-              net={twist.net}
-              {...twistStatus(twist, totalPicks)}
-              top={index * size}
+              net={net}
+              {...twistStatus(forecast, packIndex)}
+              urgent={isRed(packs[packIndex]) && packsTwistedByBalancing(design, pack) === 0}
+              top={packIndex * size}
               height={size}
               onOpen={onOpen}
               onBalance={onBalance}

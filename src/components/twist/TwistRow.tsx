@@ -17,6 +17,8 @@ interface Props {
   net: number;
   tone: Tone;
   text: string;
+  /** The pack is flagged, and Balance would twist no other. */
+  urgent: boolean;
   top: number;
   height: number;
   onOpen: (packId: string) => void;
@@ -24,7 +26,7 @@ interface Props {
 }
 
 export const TwistRow = memo(function TwistRow(props: Props): ReactElement {
-  const { packId, name, hex, net, tone, text, top, height, onOpen, onBalance } = props;
+  const { packId, name, hex, net, tone, text, urgent, top, height, onOpen, onBalance } = props;
   const open = (): void => onOpen(packId);
   return (
     <View style={[styles.row, { top, height, backgroundColor: TONE_WASHES[tone] }]}>
@@ -59,7 +61,7 @@ export const TwistRow = memo(function TwistRow(props: Props): ReactElement {
       <Button
         title="Balance"
         name={`Balance ${name}`}
-        kind={tone === 'danger' ? 'primary' : 'outlined'}
+        kind={urgent ? 'primary' : 'outlined'}
         disabled={net === 0}
         onPress={() => onBalance(packId)}
       />

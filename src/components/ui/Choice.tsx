@@ -10,18 +10,20 @@ interface Props {
   role: 'radio' | 'switch';
   title: string;
   detail?: string;
+  /** A line of its own under the detail. */
+  note?: { text: string; colour: string };
   checked: boolean;
   onPress: () => void;
 }
 
 /** A row that is one of several, or simply on or off. */
-export function Choice({ role, title, detail, checked, onPress }: Props): ReactElement {
+export function Choice({ role, title, detail, note, checked, onPress }: Props): ReactElement {
   return (
     <Tap
       role={role}
       aria-label={title}
       aria-checked={checked}
-      accessibilityHint={detail}
+      accessibilityHint={note ? `${detail} ${note.text}` : detail}
       onPress={onPress}
       style={styles.choice}
     >
@@ -33,6 +35,11 @@ export function Choice({ role, title, detail, checked, onPress }: Props): ReactE
         {detail !== undefined && (
           <Text preset="note" colour={colours.quiet}>
             {detail}
+          </Text>
+        )}
+        {note && (
+          <Text preset="note" colour={note.colour}>
+            {note.text}
           </Text>
         )}
       </View>

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReverseBadge } from '@/components/twist/ReverseBadge';
 import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -9,13 +10,14 @@ import type { Focus } from '@/components/ui/useScrollWindow';
 import { redo, undo } from '@/shared/store/editActions';
 import { toastHidden } from '@/shared/store/noticesSlice';
 import { historyOf } from '@/shared/store/undoSlice';
-import { space } from '@/shared/theme/tokens';
+import { colours, space } from '@/shared/theme/tokens';
 import type { DesignChange } from '@/shared/weaving/designChange';
+import { forecastOf, isRed } from '@/shared/weaving/forecast';
 import { picksPerRepeat } from '@/shared/weaving/turns';
-import { flaggedPacks } from '@/shared/weaving/twist';
 import { flagSummary } from '@/shared/words/editorTwist';
 import type { ScreenProps } from '../navigation';
-import { useAppDispatch, useAppSelector, useBand } from '../storeHooks';
+import { useAppDispatch, useAppSelector, useBand, useSelectorInFront } from '../storeHooks';
+import { BandTitle, FlipHint } from './OnTheLoom';
 import { PreviewView } from './PreviewView';
 import { ThreadingView } from './ThreadingView';
 import { TurningView } from './TurningView';
@@ -32,7 +34,10 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
   const { bandId } = route.params;
   const dispatch = useAppDispatch();
   const band = useBand(bandId);
-  const limit = useAppSelector((state) => state.settings.twistLimit);
+  const limitTurns = useAppSelector((state) => state.settings.twistLimit);
+  const session = useSelectorInFront(({ library }) => library.sessions[bandId]);
+  const project = useMemo(() => ({ band, limitTurns, session }), [band, limitTurns, session]);
+  const forecast = useMemo(() => forecastOf(project), [project]);
   const canUndo = useAppSelector((state) => historyOf(state.undo, bandId).past.length > 0);
   const canRedo = useAppSelector((state) => historyOf(state.undo, bandId).future.length > 0);
 
@@ -62,13 +67,18 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
     if (packIndex !== undefined) setShownPack({ index: packIndex });
   };
 
-  const flagged = flaggedPacks(band.design.packs, limit);
-  const warning = flagged.length > 0 ? flagSummary(flagged) : null;
+  const { passing } = forecast;
+  const warning = passing.length > 0 ? flagSummary(passing.map(({ pack }) => pack)) : null;
+  const mark = passing.some(isRed) ? (
+    <ReverseBadge text="" />
+  ) : (
+    <Icon name="caution" size={18} colour={colours.caution} />
+  );
   useAnnouncement(warning);
 
   return (
     <Screen
-      title={band.name}
+      title={session ? <BandTitle band={band} session={session} /> : band.name}
       onBack={navigation.goBack}
       actions={
         <>
@@ -98,7 +108,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
               value: 'Turning',
               title: 'Turning',
               name: warning ? `Turning, ${warning}` : undefined,
-              mark: warning && <ReverseBadge text="" />,
+              mark: warning && mark,
             },
             { value: 'Preview', title: 'Preview' },
           ]}
@@ -114,11 +124,18 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
         />
       )}
       {segment === 'Turning' && (
-        <TurningView band={band} limit={limit} pick={pick} shownPack={shownPack} onPick={setPick} />
+        <TurningView
+          project={project}
+          forecast={forecast}
+          pick={pick}
+          shownPack={shownPack}
+          onPick={setPick}
+        />
       )}
       {segment === 'Preview' && (
-        <PreviewView band={band} flagged={flagged} onShowTwist={() => turnTo('Turning')} />
+        <PreviewView project={project} forecast={forecast} onShowTwist={() => turnTo('Turning')} />
       )}
+      {session && <FlipHint band={band} session={session} />}
     </Screen>
   );
 }

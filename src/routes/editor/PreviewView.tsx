@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BandScroll } from '@/components/band/BandScroll';
 import { FlagBanner } from '@/components/twist/FlagBanner';
+import { pictureSpan } from '@/components/twist/PlanPicture';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -9,60 +10,76 @@ import { layout, useHeight, useScreen } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { colours, space } from '@/shared/theme/tokens';
+import type { Forecast, Project } from '@/shared/weaving/forecast';
 import { range } from '@/shared/weaving/lists';
 import { placeOnBand } from '@/shared/weaving/session';
 import { clothOf, repeatsUntilCardsAreBack } from '@/shared/weaving/stitches';
 import { picksPerRepeat } from '@/shared/weaving/turns';
-import type { Band, Pack } from '@/shared/weaving/types';
+import { comingReversals } from '@/shared/weaving/twistAhead';
 import { useStack } from '../navigation';
-import { useAppSelector, useSelectorInFront } from '../storeHooks';
+import { useAppSelector } from '../storeHooks';
 import { useOpenLoom } from '../weave/useOpenLoom';
 import { ShareSheet } from './ShareSheet';
 
+const REVERSALS_SHOWN = 6;
+
 interface Props {
-  band: Band;
-  flagged: Pack[];
+  project: Project;
+  forecast: Forecast;
   onShowTwist: () => void;
 }
 
-export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement {
+export function PreviewView({ project, forecast, onShowTwist }: Props): ReactElement {
+  const { band, session } = project;
+  const { passing, planned } = forecast;
   const stack = useStack();
   const openLoom = useOpenLoom(band.id);
   const screen = useScreen();
   const [height, onLayout] = useHeight(screen.height - 300);
-  const [tiled, setTiled] = useState(false);
+  const [shown, setShown] = useState<'repeat' | 'tiled' | 'woven'>('repeat');
   const [sheet, setSheet] = useState<'share' | 'overwrite' | null>(null);
   const placeUnreadable = useAppSelector(({ library }) => library.unreadable[band.id] === 'weave');
-  const session = useSelectorInFront(({ library }) => library.sessions[band.id]);
   const close = (): void => setSheet(null);
-  const repeats = tiled ? 3 : 1;
+  const repeats = shown === 'tiled' ? 3 : 1;
   const picks = picksPerRepeat(band.design);
   const backAfter = repeatsUntilCardsAreBack(band.design);
+  const woven = shown === 'woven' && planned;
+  const reversals = woven ? comingReversals(woven.loom, woven.ahead, REVERSALS_SHOWN) : [];
+  const picture = woven
+    ? { cloth: woven.loom.cloth, ...pictureSpan(woven.ahead.pick, reversals, woven.ahead.lastPick) }
+    : {
+        cloth: clothOf(band.design),
+        picks: picks * repeats,
+        ticks: range(0, repeats - 1).map((repeat) => repeat * picks + 1),
+      };
+  const caption = woven
+    ? `With Reverse for me. ${reversals.length > 0 ? 'The pointers are reversals.' : 'No reversal is needed.'}`
+    : backAfter > 1 && `The cards are back at their start after ${backAfter} repeats.`;
+  const showSwitch = (title: string, view: typeof shown): ReactElement => (
+    <Choice
+      role="switch"
+      title={title}
+      checked={shown === view}
+      onPress={() => setShown(shown === view ? 'repeat' : view)}
+    />
+  );
 
   return (
     <>
-      {flagged.length > 0 && <FlagBanner flagged={flagged} onPress={onShowTwist} />}
+      {passing.length > 0 && <FlagBanner passing={passing} onPress={onShowTwist} />}
       <View onLayout={onLayout} style={layout.fill}>
-        <BandScroll
-          cloth={clothOf(band.design)}
-          picks={picks * repeats}
-          width={screen.width}
-          height={height}
-          ticks={range(0, repeats - 1).map((repeat) => repeat * picks + 1)}
-        />
+        <BandScroll key={shown} {...picture} width={screen.width} height={height} />
       </View>
       <View style={styles.actions}>
-        {backAfter > 1 && (
+        {caption && (
           <Text preset="caption" colour={colours.quiet}>
-            The cards are back at their start after {backAfter} repeats.
+            {caption}
           </Text>
         )}
-        <Choice
-          role="switch"
-          title="Show 3 repeats"
-          checked={tiled}
-          onPress={() => setTiled(!tiled)}
-        />
+        <View style={styles.switches}>
+          {showSwitch('Show 3 repeats', 'tiled')}
+          {planned && showSwitch('Show as woven', 'woven')}
+        </View>
         <View style={layout.row}>
           <Button
             icon="share"
@@ -86,7 +103,7 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
       {sheet && (
         <Overlay onClose={close}>
           {sheet === 'share' ? (
-            <ShareSheet band={band} onDone={close} />
+            <ShareSheet project={project} onDone={close} />
           ) : (
             <ConfirmSheet
               question="Start from pick 1?"
@@ -105,6 +122,7 @@ export function PreviewView({ band, flagged, onShowTwist }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
+  switches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
   actions: {
     padding: space.m,
     paddingTop: space.s,

@@ -12,8 +12,8 @@ import type { PdfTools } from '@/shared/pdf/makePdf';
 import { files } from '@/shared/platform/files';
 import { shareFile, type FileKind, type Pause } from '@/shared/store/shareActions';
 import { colours } from '@/shared/theme/tokens';
-import type { Band } from '@/shared/weaving/types';
-import { useAppDispatch, useAppSelector } from '../storeHooks';
+import type { Project } from '@/shared/weaving/forecast';
+import { useAppDispatch } from '../storeHooks';
 
 type Capturing<Picture> = (
   done: (picture: Picture | Promise<Picture>) => void,
@@ -23,9 +23,14 @@ type Capturing<Picture> = (
 const nextPaint = (): Promise<void> =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-export function ShareSheet({ band, onDone }: { band: Band; onDone: () => void }): ReactElement {
+interface Props {
+  project: Project;
+  onDone: () => void;
+}
+
+export function ShareSheet({ project, onDone }: Props): ReactElement {
+  const { band } = project;
   const dispatch = useAppDispatch();
-  const limit = useAppSelector((state) => state.settings.twistLimit);
   const [working, setWorking] = useState(false);
   const [captures, setCaptures] = useState<ReactElement[]>([]);
   const closed = useRef(false);
@@ -44,7 +49,7 @@ export function ShareSheet({ band, onDone }: { band: Band; onDone: () => void })
   const drawText = (line: TextToDraw): Promise<string> =>
     capture((done, key) => <TextCapture key={key} line={line} onCaptured={done} />);
   const pdf = (pause: Pause): Promise<string> =>
-    pdfOf(band, limit, { pause, drawTexts: (texts) => Promise.all(texts.map(drawText)) });
+    pdfOf(project, { pause, drawTexts: (texts) => Promise.all(texts.map(drawText)) });
 
   const share = async (kind: FileKind): Promise<void> => {
     setWorking(true);
@@ -72,10 +77,13 @@ export function ShareSheet({ band, onDone }: { band: Band; onDone: () => void })
 }
 
 /** The PDF writer is large, so it is loaded on first use and not at start-up. */
-async function pdfOf(band: Band, limit: number, tools: Omit<PdfTools, 'font'>): Promise<string> {
+async function pdfOf(
+  { band, limitTurns, session }: Project,
+  tools: Omit<PdfTools, 'font'>,
+): Promise<string> {
   const [{ makePdf }, font] = await Promise.all([
     import('@/shared/pdf/makePdf'),
     files.readAsset(NotoSans_400Regular),
   ]);
-  return makePdf(band, limit, { ...tools, font });
+  return makePdf(band, limitTurns, { ...tools, font }, session);
 }

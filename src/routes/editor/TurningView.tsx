@@ -1,59 +1,57 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { OrderBar } from '@/components/grid/OrderBar';
 import { TurningWorkspace } from '@/components/turning/TurningWorkspace';
 import { BalanceAllSheet } from '@/components/twist/BalanceAllSheet';
 import { BalanceNote } from '@/components/twist/BalanceNote';
-import { PackTwistSheet } from '@/components/twist/PackTwistSheet';
 import { TwistFooter } from '@/components/twist/TwistFooter';
 import { Button } from '@/components/ui/Button';
-import { useScreen } from '@/components/ui/layout';
+import { layout, useHeight, useScreen } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
 import type { Focus } from '@/components/ui/useScrollWindow';
 import { editDesign, undo, type Edit } from '@/shared/store/editActions';
-import { packsToBalance } from '@/shared/weaving/balance';
+import { isRed, type Forecast, type Project } from '@/shared/weaving/forecast';
 import { setOnSwivels } from '@/shared/weaving/packEdits';
 import { addPick, deletePick, flipTurn, insertPick, movePick } from '@/shared/weaving/pickEdits';
-import { totalPicksOf } from '@/shared/weaving/session';
-import { cardNumbersOf, picksPerRepeat } from '@/shared/weaving/turns';
-import { packTwist } from '@/shared/weaving/twist';
-import type { Band } from '@/shared/weaving/types';
+import { picksPerRepeat } from '@/shared/weaving/turns';
+import type { ReverseForMe } from '@/shared/weaving/types';
 import { useAppDispatch } from '../storeHooks';
+import { PackInEditor } from './PackInEditor';
 import { useBalancing } from './useBalancing';
 
-const TALL_SCREEN = 760;
-
 interface Props {
-  band: Band;
-  limit: number;
+  project: Project;
+  forecast: Forecast;
   pick: Focus;
   /** The pack that Undo or Redo has just changed. */
   shownPack?: Focus;
   onPick: (pick: Focus) => void;
 }
 
-export function TurningView({ band, limit, pick, shownPack, onPick }: Props): ReactElement {
+export function TurningView({ project, forecast, pick, shownPack, onPick }: Props): ReactElement {
+  const { band } = project;
   const { design } = band;
   const dispatch = useAppDispatch();
-  const tall = useScreen().height >= TALL_SCREEN;
+  const [height, onLayout] = useHeight(useScreen().height * 0.85);
   const picks = picksPerRepeat(design);
-  const totalPicks = totalPicksOf(band);
   const [sheet, setSheet] = useState<{ packId: string } | 'balanceAll' | null>(null);
-  // Opens on the first flagged pack, which may be far down a list of thirty.
-  const [column, setColumn] = useState<Focus>(() => ({
-    index: Math.max(
-      0,
-      design.packs.findIndex((pack) => packTwist(pack, limit).state === 'reverse'),
-    ),
-  }));
+  // Opens on the pack that most needs attention, which may be far down a list of thirty.
+  const [column, setColumn] = useState<Focus>(() => {
+    const { packs, passing } = forecast;
+    return { index: Math.max(0, packs.indexOf(passing.find(isRed) ?? passing[0])) };
+  });
   const [lastShown, setLastShown] = useState<Focus>();
   if (shownPack && shownPack !== lastShown) {
     setLastShown(shownPack);
     setColumn(shownPack);
   }
-  const { report, balance, applyToAll, dismiss } = useBalancing(band, (index, through) => {
-    setSheet(null);
-    onPick({ index, through });
-  });
+  const { report, balance, applyToAll, setPlan, dismiss } = useBalancing(
+    project,
+    (index, through) => {
+      setSheet(null);
+      onPick({ index, through });
+    },
+  );
 
   const edit = (change: Edit, thenSelect?: number): void => {
     const done = dispatch(editDesign(band.id, change));
@@ -64,20 +62,27 @@ export function TurningView({ band, limit, pick, shownPack, onPick }: Props): Re
     const longer = dispatch(editDesign(band.id, addPick));
     if (longer) onPick({ index: picksPerRepeat(longer) - 1 });
   };
-  const showPack = (packId: string): void =>
-    setColumn({ index: design.packs.findIndex(({ id }) => id === packId) });
+  const indexOf = (packId: string): number => design.packs.findIndex(({ id }) => id === packId);
+  const showPack = (packId: string): void => setColumn({ index: indexOf(packId) });
   const balanceAndShow = (packId: string): void => {
     setSheet(null);
     showPack(packId);
     balance(packId);
   };
-  const opened = design.packs.find(({ id }) => typeof sheet === 'object' && id === sheet?.packId);
+  const plan = (way: ReverseForMe): void => {
+    setSheet(null);
+    setPlan(way);
+  };
+  const takeBackAndChoose = (): void => {
+    dispatch(undo(band.id));
+    setSheet('balanceAll');
+  };
 
   return (
-    <>
+    <View onLayout={onLayout} style={layout.fill}>
       <TurningWorkspace
         design={design}
-        limit={limit}
+        forecast={forecast}
         selected={pick}
         column={column}
         addedFrom={report?.addedFrom}
@@ -92,10 +97,7 @@ export function TurningView({ band, limit, pick, shownPack, onPick }: Props): Re
         <BalanceNote
           report={report}
           onUndo={() => dispatch(undo(band.id))}
-          onBalanceAll={() => {
-            dispatch(undo(band.id));
-            setSheet('balanceAll');
-          }}
+          onInstead={takeBackAndChoose}
           onDismiss={dismiss}
         />
       )}
@@ -110,38 +112,37 @@ export function TurningView({ band, limit, pick, shownPack, onPick }: Props): Re
         <Button icon="plus" title="Add pick" onPress={add} />
       </OrderBar>
       <TwistFooter
-        packs={design.packs}
-        limit={limit}
-        totalPicks={totalPicks}
-        rows={tall ? 2.5 : report ? 1 : design.packs.length === 2 ? 2 : 1.5}
+        design={design}
+        forecast={forecast}
+        onLoom={project.session !== undefined}
+        room={report ? height / 2 : height}
         focus={column}
-        canBalanceAll={packsToBalance(design).length > 0}
         onFocus={(index) => setColumn({ index })}
         onOpen={(packId) => setSheet({ packId })}
         onBalance={balanceAndShow}
-        onBalanceAll={() => setSheet('balanceAll')}
+        onBalanceAll={() => (report?.ofOnePack ? takeBackAndChoose() : setSheet('balanceAll'))}
       />
       {sheet && (
         <Overlay onClose={() => setSheet(null)}>
-          {opened ? (
-            <PackTwistSheet
-              pack={opened}
-              cards={cardNumbersOf(design, opened.id)}
-              limit={limit}
-              totalPicks={totalPicks}
-              onShowPick={(number) => {
-                setSheet(null);
-                showPack(opened.id);
-                onPick({ index: number - 1, through: number + 2 });
-              }}
-              onBalance={() => balanceAndShow(opened.id)}
-              onSwivels={(on) => edit((old) => setOnSwivels(old, opened.id, on))}
-            />
+          {sheet === 'balanceAll' ? (
+            <BalanceAllSheet project={project} onBalance={applyToAll} onPlan={plan} />
           ) : (
-            <BalanceAllSheet design={design} onApply={applyToAll} />
+            <PackInEditor
+              project={project}
+              forecast={forecast}
+              packIndex={indexOf(sheet.packId)}
+              onShowRow={(row) => {
+                setSheet(null);
+                showPack(sheet.packId);
+                onPick({ index: row - 1, through: row + 2 });
+              }}
+              onBalance={() => balanceAndShow(sheet.packId)}
+              onPlan={plan}
+              onSwivels={(on) => edit((old) => setOnSwivels(old, sheet.packId, on))}
+            />
           )}
         </Overlay>
       )}
-    </>
+    </View>
   );
 }

@@ -20,7 +20,8 @@ export function WarpSlipScreen({ route, navigation }: ScreenProps<'WarpSlip'>): 
   const band = useBand(route.params.bandId);
   const units = useAppSelector((state) => state.settings.units);
   const slip = warpSlip(band.design, band.warp, units);
-  const total = totalPicksOf(band);
+  const session = useAppSelector(({ library }) => library.sessions[band.id]);
+  const total = totalPicksOf(band, session);
   const overrun = total === null ? null : overrunNote(band.warp, total, units);
 
   return (

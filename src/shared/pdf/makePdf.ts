@@ -3,6 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import type { DrawTexts } from '../drawing/textPicture';
 import { picksPerRepeat } from '../weaving/turns';
 import type { Band } from '../weaving/types';
+import type { WeaveSession } from '../weaving/weaveTypes';
 import { counted } from '../words/counts';
 import { Lettering } from './Lettering';
 import { namesIn } from './names';
@@ -22,7 +23,12 @@ export interface PdfTools {
 }
 
 /** A pattern sheet to weave from, in base64. */
-export async function makePdf(band: Band, limit: number, tools: PdfTools): Promise<string> {
+export async function makePdf(
+  band: Band,
+  limitTurns: number,
+  tools: PdfTools,
+  session?: WeaveSession,
+): Promise<string> {
   const { name, design } = band;
   const file = await PDFDocument.create();
   file.registerFontkit(fontkit);
@@ -38,7 +44,7 @@ export async function makePdf(band: Band, limit: number, tools: PdfTools): Promi
   printThreading(paper, design);
   printColourKey(paper, design);
   printCardSetUp(paper);
-  printPacks(paper, band, limit);
+  printPacks(paper, { band, limitTurns, session });
   printTurning(paper, band);
   printRepeat(paper, design);
   await paper.finish(name, tools.pause);

@@ -1,21 +1,32 @@
+import { forecastOf, type Project } from '../weaving/forecast';
 import { totalPicksOf } from '../weaving/session';
 import { cardNumbersOf } from '../weaving/turns';
-import { packTwist } from '../weaving/twist';
-import type { Band } from '../weaving/types';
 import { cardsPhrase, turnsPhrase } from '../words/counts';
 import { twistStatus } from '../words/editorTwist';
 import { packLabels } from '../words/packLabels';
+import { planOnPaper } from '../words/paperPlan';
 import type { Paper } from './Paper';
 
-export function printPacks(paper: Paper, band: Band, limit: number): void {
-  paper.heading(`Packs and their twist after one repeat (limit ${limit} turns)`, 30);
-  band.design.packs.forEach((pack, index) => {
-    const twist = packTwist(pack, limit);
-    const flag = twist.state === 'reverse' ? 'REVERSE. ' : '';
-    const cards = cardsPhrase(cardNumbersOf(band.design, pack.id));
-    const { text } = twistStatus(twist, totalPicksOf(band));
+/** Paper is woven from pick 1, so a weave under way gives it only the length. */
+export function printPacks(paper: Paper, { band, limitTurns, session }: Project): void {
+  const { design } = band;
+  const totalPicks = totalPicksOf(band, session);
+  const forecast = forecastOf({ band, limitTurns }, totalPicks);
+  const labels = packLabels(design.packs);
+  paper.heading(`Packs and their twist after one repeat (limit ${limitTurns} turns)`, 30);
+  if (totalPicks !== null) paper.paragraph(`The band ends at pick ${totalPicks}.`);
+  forecast.packs.forEach(({ pack, state, net }, packIndex) => {
+    const flag = state === 'reverse' ? 'REVERSE. ' : '';
+    const cards = cardsPhrase(cardNumbersOf(design, pack.id));
+    const { text } = twistStatus(forecast, packIndex);
     paper.paragraph(
-      `${packLabels(band.design.packs)[index]}: ${pack.name}. ${cards}. Twist ${turnsPhrase(twist.net)}. ${flag}${text}.`,
+      `${labels[packIndex]}: ${pack.name}. ${cards}. Twist ${turnsPhrase(net)}. ${flag}${text}.`,
     );
   });
+  if (!forecast.planned) return;
+  paper.heading('Reverse for me: the plan from pick 1', 60);
+  for (const words of planOnPaper(design, forecast.planned)) {
+    paper.paragraph(words);
+    paper.y += 3;
+  }
 }

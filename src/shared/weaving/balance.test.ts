@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { anyDesign } from '../../../testing/arbitraries';
 import { bandTurning } from '../../../testing/bands';
 import { stitchRows } from '../../../testing/stitchRows';
-import { sideEffects, tooLong } from '../words/editorTwist';
+import { sideEffects, tooLong } from '../words/balanceWords';
 import { balanceInFewestPicks, balanceKeepingPattern, balancePack, twistChanges } from './balance';
 import { setOnSwivels } from './packEdits';
 import { clothOf } from './stitches';
@@ -104,7 +104,7 @@ it('says why 201 forward picks cannot be balanced', () => {
   expect(balancePack(bandTurning('F'.repeat(200)).design, 'pack0').fits).toBe(true);
   const plan = balancePack(bandTurning('F'.repeat(201)).design, 'pack0');
   expect(plan.fits).toBe(false);
-  expect(tooLong(plan)).toMatch(/^Needs 402 picks; a repeat holds 400\. Reverse at the loom/);
+  expect(tooLong(plan)).toMatch(/^Needs 402 picks; a repeat holds 400\. Reverse for me/);
 });
 
 it('tells which other packs changed, from what to what', () => {

@@ -25,6 +25,8 @@ const netOf = (pack: Pack): number => runningTurns(pack).net;
 const lastTurn = ({ turns }: Pack): Turn => turns[turns.length - 1] as Turn;
 const unwindingTurn = (pack: Pack): Turn => (netOf(pack) > 0 ? 'B' : 'F');
 const needsBalance = (pack: Pack): boolean => !pack.onSwivels && netOf(pack) !== 0;
+const getsWorse = (pack: Pack, net: number): boolean =>
+  !pack.onSwivels && Math.abs(net) > Math.abs(netOf(pack));
 
 function appending(before: Design, more: (pack: Pack) => string): BalancePlan {
   const design = rewriteTurns(before, (pack) => pack.turns + more(pack));
@@ -41,6 +43,15 @@ export function balancePack(design: Design, packId: string): BalancePlan {
   return appending(design, (pack) =>
     (pack.id === packId ? unwindingTurn(pack) : lastTurn(pack)).repeat(added),
   );
+}
+
+/** How many other packs Balance would leave more twisted, found without writing out its picks. */
+export function packsTwistedByBalancing({ packs }: Design, balanced: Pack): number {
+  const added = Math.abs(netOf(balanced));
+  return packs.filter((pack) => {
+    const gain = lastTurn(pack) === 'F' ? added : -added;
+    return pack !== balanced && getsWorse(pack, netOf(pack) + gain);
+  }).length;
 }
 
 /** One-colour cards look the same whichever way they turn, so they can unwind by themselves. */
@@ -82,7 +93,7 @@ export function twistChanges(before: Design, after: Design): TwistChange[] {
   return after.packs
     .map((pack, index) => {
       const [from, to] = [netOf(before.packs[index]), netOf(pack)];
-      const worse = !pack.onSwivels && Math.abs(to) > Math.abs(from);
+      const worse = getsWorse(before.packs[index], to);
       return { pack, before: from, after: to, worse };
     })
     .filter((change) => change.before !== change.after);

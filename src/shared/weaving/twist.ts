@@ -17,8 +17,8 @@ export interface PackTwist {
   firstPickOver: number | null;
 }
 
-export function isOverLimit(quarters: number, limit: number): boolean {
-  return Math.abs(quarters) > limit * QUARTERS_PER_TURN;
+export function isOverLimit(quarters: number, limitTurns: number): boolean {
+  return Math.abs(quarters) > limitTurns * QUARTERS_PER_TURN;
 }
 
 function firstPickOfSize(pack: Pack, size: number): number {
@@ -33,23 +33,19 @@ function stateOf(pack: Pack, net: number, over: boolean): TwistState {
 
 const twistByLimit = cachedBy<Pack, PackTwist[]>(() => []);
 
-export function packTwist(pack: Pack, limit: number): PackTwist {
-  return (twistByLimit(pack)[limit] ??= measureTwist(pack, limit));
+export function packTwist(pack: Pack, limitTurns: number): PackTwist {
+  return (twistByLimit(pack)[limitTurns] ??= measureTwist(pack, limitTurns));
 }
 
-function measureTwist(pack: Pack, limit: number): PackTwist {
+function measureTwist(pack: Pack, limitTurns: number): PackTwist {
   const { net, lowest, highest } = runningTurns(pack);
   const peak = Math.max(highest, -lowest);
-  const firstPickOver = firstPickOfSize(pack, limit * QUARTERS_PER_TURN + 1);
+  const firstPickOver = firstPickOfSize(pack, limitTurns * QUARTERS_PER_TURN + 1);
   return {
-    state: stateOf(pack, net, isOverLimit(peak, limit)),
+    state: stateOf(pack, net, isOverLimit(peak, limitTurns)),
     net,
     peak,
     peakPick: firstPickOfSize(pack, peak),
     firstPickOver: firstPickOver === Infinity ? null : firstPickOver,
   };
-}
-
-export function flaggedPacks(packs: Pack[], limit: number): Pack[] {
-  return packs.filter((pack) => packTwist(pack, limit).state === 'reverse');
 }

@@ -1,35 +1,64 @@
-import type { BalancePlan, TwistChange } from '../weaving/balance';
-import { LIMITS } from '../weaving/limits';
-import type { PackTwist } from '../weaving/twist';
+import {
+  isRed,
+  laneOfPack,
+  reversalsOf,
+  steadyGap,
+  type Forecast,
+  type WeaveAhead,
+} from '../weaving/forecast';
 import type { Pack } from '../weaving/types';
-import { counted, fullTurns, turnsPhrase } from './counts';
+import { counted, turnsPhrase } from './counts';
 
-export type Tone = 'danger' | 'caution' | 'quiet';
+export type Tone = 'danger' | 'caution' | 'planned' | 'quiet';
 
 export const ALREADY_BALANCED = 'Already balanced';
 
-const endsFirst = ({ firstPickOver }: PackTwist, total: number | null): boolean =>
-  total !== null && total < firstPickOver!;
+const REVERSALS_NAMED = 3;
 
 export function twistName(packName: string, quarters: number): string {
   return `${packName} twist, ${turnsPhrase(quarters)}`;
 }
 
-export function twistStatus(twist: PackTwist, total: number | null): { tone: Tone; text: string } {
-  const { state, net, peak, peakPick, firstPickOver } = twist;
+function reversalsPhrase(planned: WeaveAhead, packIndex: number): string {
+  const lane = laneOfPack(planned, packIndex);
+  const { lastPick } = planned.ahead;
+  const coming = reversalsOf(lane, planned.ahead, REVERSALS_NAMED + 1);
+  const inBand = coming.filter((pick) => pick <= lastPick);
+  const ends = inBand.length < coming.length ? `the band ends at pick ${lastPick}` : '';
+  if (inBand.length === 0) return ends ? `No reversal before ${ends}` : 'Needs no reversal';
+  const gap = steadyGap(lane, coming[0]);
+  if (gap) return `Reverses at pick ${coming[0]}, then every ${counted(gap, 'pick')}`;
+  const picks = inBand.slice(0, REVERSALS_NAMED).join(', ');
+  const more = inBand.length > REVERSALS_NAMED ? ' and so on' : ends && `; ${ends}`;
+  return `Reverses at ${inBand.length === 1 ? 'pick' : 'picks'} ${picks}${more}`;
+}
+
+export function twistStatus(forecast: Forecast, packIndex: number): { tone: Tone; text: string } {
+  const { state, net, peak, peakPick, overAt } = forecast.packs[packIndex];
   const gains = `Gains ${turnsPhrase(Math.abs(net))} each repeat`;
+  const peaks = `peaks at ${turnsPhrase(peak)} on pick ${peakPick}`;
   switch (state) {
     case 'reverse':
-      return { tone: 'danger', text: `Over the limit at pick ${firstPickOver}` };
+      return { tone: 'danger', text: `Over the limit at pick ${overAt}` };
     case 'peaks':
       return {
         tone: 'caution',
-        text: `Peaks at ${turnsPhrase(peak)} on pick ${peakPick}, then unwinds`,
+        text: `Over the limit from pick ${overAt}; ${peaks}, then unwinds`,
+      };
+    case 'motif':
+      return {
+        tone: 'caution',
+        text: `Over the limit from pick ${overAt}; the motif itself ${peaks}`,
       };
     case 'builds':
-      return endsFirst(twist, total)
-        ? { tone: 'quiet', text: `${gains}: the band ends before the limit` }
-        : { tone: 'caution', text: `${gains}: over the limit at pick ${firstPickOver}` };
+      return overAt === null
+        ? {
+            tone: 'quiet',
+            text: `${gains}: the band ends at pick ${forecast.totalPicks}, before the limit`,
+          }
+        : { tone: 'caution', text: `${gains}: over the limit at pick ${overAt}` };
+    case 'planned':
+      return { tone: 'planned', text: reversalsPhrase(forecast.planned!, packIndex) };
     case 'swivels':
       return { tone: 'quiet', text: 'On swivels: its twist runs off' };
     case 'balanced':
@@ -37,51 +66,45 @@ export function twistStatus(twist: PackTwist, total: number | null): { tone: Ton
   }
 }
 
-/** One plain sentence on what the weaver will meet at the loom. */
-export function loomForecast(twist: PackTwist, limit: number, total: number | null): string {
-  const { state, net, peak, peakPick, firstPickOver } = twist;
+/** In plain words, what the weaver will meet at the loom. */
+export function loomForecast(forecast: Forecast, packIndex: number): string {
+  const { limitTurns, totalPicks, planned } = forecast;
+  const { state, net, peak, peakPick, overAt } = forecast.packs[packIndex];
   const gain = `${turnsPhrase(Math.abs(net))} ${net > 0 ? 'forward' : 'back'}`;
+  const passes = `At pick ${overAt} the warp behind these cards passes your limit of ${limitTurns} turns`;
+  const reaches = `${passes}, and on pick ${peakPick} it reaches ${turnsPhrase(peak)}.`;
   switch (state) {
     case 'swivels':
       return 'The swivels let the twist run off as you weave, so these cards keep turning freely.';
     case 'balanced':
       return `The twist never passes ${turnsPhrase(peak)} and is gone at the end of each repeat, so these cards keep turning freely.`;
+    case 'planned':
+      return `${reversalsPhrase(planned!, packIndex)}. At the loom, just follow the arrows.`;
     case 'peaks':
-      return `These cards will feel tight around pick ${peakPick}, at ${turnsPhrase(peak)}, but the pattern unwinds them by the end of each repeat.`;
+    case 'motif':
+      return planned
+        ? `${reaches} The motif itself is the cause: reversing sooner would break it.`
+        : `${reaches} It unwinds only if the cards still turn that far.`;
     default:
-      return state === 'builds' && endsFirst(twist, total)
-        ? `Each repeat adds ${gain}, but the band ends at pick ${total}, before the twist passes your limit.`
-        : `At pick ${firstPickOver} the warp behind these cards passes your limit of ${limit} turns, and each repeat adds ${gain}, until they will not turn.`;
+      return overAt === null
+        ? `Each repeat adds ${gain}, but the band ends at pick ${totalPicks}, before the twist passes your limit.`
+        : `${passes}, and each repeat adds ${gain}, until they will not turn.`;
   }
+}
+
+export function footerHeading({ packs, passing, planned }: Forecast): { tone: Tone; text: string } {
+  if (passing.length > 0) {
+    const among = packs.length > 1 ? ` of ${packs.length}` : '';
+    const verb = passing.length === 1 ? 'passes' : 'pass';
+    const text = `${counted(passing.length, 'pack')}${among} ${verb} the limit`;
+    return { tone: passing.some(isRed) ? 'danger' : 'caution', text };
+  }
+  return planned
+    ? { tone: 'planned', text: 'Reverse for me is on' }
+    : { tone: 'quiet', text: 'Twist after one repeat' };
 }
 
 export function flagSummary(flagged: Pack[]): string {
   const who = flagged.length === 1 ? `${flagged[0].name} twists` : `${flagged.length} packs twist`;
   return `${who} past the limit`;
-}
-
-export function tooLong({ needs }: BalancePlan, otherChoiceFits = false): string {
-  const instead = otherChoiceFits
-    ? 'Fewest picks does fit.'
-    : 'Reverse at the loom instead: tap a pack’s twist while you weave.';
-  return `Needs ${needs} picks; a repeat holds ${LIMITS.picks.max}. ${instead}`;
-}
-
-export function balancedHeadline(added: number, who: string): string {
-  return `Added ${counted(added, 'pick')}. ${who} is back at 0.`;
-}
-
-export function sideEffects(others: TwistChange[]): string {
-  if (others.length === 0) return '';
-  const worse = others.filter((change) => change.worse);
-  const verb = worse.length === 1 ? 'is' : 'are';
-  const degree = worse.every(({ before }) => before === 0) ? 'twisted' : 'more twisted';
-  const lead =
-    worse.length > 0
-      ? `${counted(worse.length, 'other pack')} ${verb} now ${degree}.`
-      : 'Also changed:';
-  const changes = others.map(
-    ({ pack, before, after }) => `${pack.name} from ${fullTurns(before)} to ${fullTurns(after)}`,
-  );
-  return `${lead} ${changes.join(', ')}.`;
 }
