@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 /** How much a tile has room for. What it leaves out is in its name and in the pack's sheet. */
 export type Detail = 'roomy' | 'compact' | 'least';
 
-const WORDS_HEIGHTS = { roomy: 62, compact: 22, least: 4 };
+const WORDS_HEIGHTS = { roomy: 74, compact: 22, least: 16 };
 const NARROW = 100;
 const WIDE = 200;
 
@@ -28,7 +28,7 @@ interface Props {
 
 export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
   const { name, turn, note, cards, holes, ink, width, height, detail } = props;
-  const size = Math.min(height - WORDS_HEIGHTS[detail], width * 0.42);
+  const size = Math.min(height - WORDS_HEIGHTS[detail], width * (detail === 'least' ? 0.7 : 0.42));
   const arrow = <Icon name={turn === 'F' ? 'up' : 'down'} size={size} colour={ink} weight={3.4} />;
   const line = (text: string, preset: 'tag' | 'small'): ReactElement => (
     <Text preset={preset} colour={ink} numberOfLines={1} style={layout.centredText}>
@@ -46,8 +46,18 @@ export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
             {TURN_WORDS[turn]}
           </Text>
         </View>
-        {line(cards, 'tag')}
+        <Text preset="small" colour={ink} numberOfLines={2} style={layout.centredText}>
+          {cards}
+        </Text>
         {holes !== null && line(`Now: ${holes}`, 'small')}
+      </>
+    );
+  }
+  if (detail === 'least') {
+    return (
+      <>
+        {arrow}
+        {line(name, 'tag')}
       </>
     );
   }
@@ -58,10 +68,10 @@ export const ArrowFace = memo(function ArrowFace(props: Props): ReactElement {
         <View style={styles.beside}>
           {line(name, 'tag')}
           {/* A word, never the letter, which would read as hole B. */}
-          {width >= NARROW && detail === 'compact' && line(TURN_WORDS[turn], 'tag')}
+          {width >= NARROW && line(TURN_WORDS[turn], 'tag')}
         </View>
       </View>
-      {detail === 'compact' && line(cards, 'small')}
+      {line(cards, 'small')}
     </>
   );
 });

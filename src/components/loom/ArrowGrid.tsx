@@ -11,7 +11,8 @@ import { CardLists } from './Deck';
 import { PackArrow, type Arrow } from './PackArrow';
 
 const GAP = 3;
-const HEIGHTS = { roomy: { least: 132, most: 172 }, compact: { least: 66, most: 100 } };
+const HEIGHTS = { roomy: { least: 144, most: 180 }, compact: { least: 66, most: 100 } };
+const COMPACT_WIDTH = 56;
 const LISTS_HEIGHT = 44;
 const LISTS_UP_TO = 6;
 
@@ -31,12 +32,16 @@ export function tilesIn(count: number, width: number, height: number): Tiles {
     const room = Math.floor((height + GAP) / rows - GAP);
     const roomy = count <= 2 && room >= HEIGHTS.roomy.least;
     const high = Math.min(room, roomy ? HEIGHTS.roomy.most : HEIGHTS.compact.most);
-    const detail = roomy ? 'roomy' : high >= HEIGHTS.compact.least ? 'compact' : 'least';
+    const detail = roomy
+      ? 'roomy'
+      : high >= HEIGHTS.compact.least && wide >= COMPACT_WIDTH
+        ? 'compact'
+        : 'least';
     return { width: wide, height: high, detail, total: rows * (high + GAP) - GAP };
   });
   // A second row has to earn its room, so that a few packs stay side by side.
   const size = (tiles: Tiles): number =>
-    Math.min(tiles.width * 1.25, tiles.height) - tiles.total / 20;
+    Math.min(tiles.width * (tiles.width < TARGET ? 1 : 1.25), tiles.height) - tiles.total / 20;
   return choices.reduce((best, tiles) => (size(tiles) > size(best) ? tiles : best));
 }
 

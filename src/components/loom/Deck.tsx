@@ -7,9 +7,10 @@ import type { CardStep } from '@/shared/weaving/loom';
 import { TURN_WORDS } from '@/shared/words/counts';
 import { turnsByCard } from '@/shared/words/loomWords';
 
-// Of a row's height: a card, and how far down a back card is slid. The rest parts the rows.
-const CARD = 0.56;
-const SLID = 0.34;
+// Of a row's height: the gap above it, a card, and how far down a back card is slid.
+const GAP = 0.15;
+const CARD = 0.53;
+const SLID = 0.32;
 
 interface HeadlineProps {
   steps: CardStep[];
@@ -54,7 +55,7 @@ const DeckCard = memo(function DeckCard({ cardIndex, layout, turn, changed, flip
         flips && styles.flips,
         {
           left: (cardIndex % perRow) * cardWidth,
-          top: (Math.floor(cardIndex / perRow) + (turn === 'B' ? SLID : 0)) * rowHeight,
+          top: (Math.floor(cardIndex / perRow) + GAP + (turn === 'B' ? SLID : 0)) * rowHeight,
           width: cardWidth - 1,
           height,
           lineHeight: height - 2,
@@ -67,10 +68,14 @@ const DeckCard = memo(function DeckCard({ cardIndex, layout, turn, changed, flip
   );
 });
 
-const Rails = memo(function Rails({ layout, cards }: { layout: DeckLayout; cards: number }) {
+/** Each row lies in a tray, so that a back card is not taken for a forward one of the row below. */
+const Trays = memo(function Trays({ layout, cards }: { layout: DeckLayout; cards: number }) {
   const { perRow, rowHeight } = layout;
   return range(0, Math.ceil(cards / perRow) - 1).map((row) => (
-    <View key={row} style={[styles.rail, { top: (row + (CARD + SLID) / 2) * rowHeight - 1 }]} />
+    <View
+      key={row}
+      style={[styles.tray, { top: (row + GAP) * rowHeight, height: (CARD + SLID) * rowHeight }]}
+    />
   ));
 });
 
@@ -87,7 +92,7 @@ export function Deck({ steps, layout, width }: Props): ReactElement {
     <View style={styles.deck}>
       <CardLists steps={steps} width={width} height={headlineHeight} />
       <View style={{ width: perRow * cardWidth, height: height - headlineHeight }}>
-        <Rails layout={layout} cards={steps.length} />
+        <Trays layout={layout} cards={steps.length} />
         {steps.map(({ turn, changed, flips }, index) => (
           <DeckCard
             key={index}
@@ -107,7 +112,7 @@ const styles = StyleSheet.create({
   deck: { alignItems: 'center' },
   headline: { alignSelf: 'stretch', justifyContent: 'center' },
   lists: { fontFamily: fonts.strong, color: colours.ink },
-  rail: { position: 'absolute', left: 0, right: 1, height: 2, backgroundColor: colours.outline },
+  tray: { position: 'absolute', left: 0, right: 1, backgroundColor: colours.outline },
   card: {
     position: 'absolute',
     overflow: 'hidden',

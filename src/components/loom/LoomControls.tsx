@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     ...layout.panel,
     flex: 1,
     height: TARGET,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     borderColor: colours.outline,
   },
   main: { ...layout.centre, borderRadius: radius.control },

@@ -31,8 +31,8 @@ function NoteCard({ headline, detail, caution, actions }: LoomNote): ReactElemen
         </View>
       </ScrollView>
       <View style={layout.row}>
-        {actions.map(({ title, onPress }) => (
-          <Button key={title} title={title} onPress={onPress} style={styles.action} />
+        {actions.map(({ title, onPress }, index) => (
+          <Button key={title} title={title} onPress={onPress} style={index === 0 && layout.fill} />
         ))}
       </View>
     </View>
@@ -83,6 +83,5 @@ const styles = StyleSheet.create({
   },
   caution: { backgroundColor: colours.cautionWash },
   words: { flexGrow: 0 },
-  action: { flexGrow: 1, flexShrink: 1 },
   setUp: { ...layout.panel, minHeight: TARGET, justifyContent: 'center', padding: space.xs },
 });

@@ -4,7 +4,7 @@ import { colours, radius } from '@/shared/theme/tokens';
 import type { PackState } from '@/shared/weaving/loom';
 import { isFlagged } from '@/shared/weaving/loomTwist';
 import type { Pack, Turn } from '@/shared/weaving/types';
-import { cardsPhrase, fullTurns, TURN_WORDS, turnsPhrase } from '@/shared/words/counts';
+import { cardsPhrase, counted, fullTurns, TURN_WORDS, turnsPhrase } from '@/shared/words/counts';
 import { twistName } from '@/shared/words/editorTwist';
 import { standingWord } from '@/shared/words/loomTwistWords';
 import { TONE_INKS, TONE_WASHES } from '../twist/tones';
@@ -13,7 +13,8 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { ArrowFace, type Detail } from './ArrowFace';
 
-const TWIST_HEIGHTS = { roomy: 26, compact: 17, least: 15 };
+const TWIST_HEIGHTS = { roomy: 26, compact: 17, least: 4 };
+const LETTER_WIDTH = 7;
 
 /** Cards of one pack that turn one way. */
 export interface Arrow {
@@ -46,6 +47,9 @@ export function PackArrow({ arrow, width, height, detail, onOpen }: Props): Reac
     cardsPhrase(cardNumbers, ' to ').toLowerCase(),
     ...(holes ? [`on top now ${holes}`] : []),
   ];
+  // A list that is cut short would leave cards out, so a long one gives way to its count.
+  const cards = cardsPhrase(cardNumbers);
+  const letters = (width / LETTER_WIDTH) * (detail === 'roomy' ? 1.8 : 1);
   const twistHeight = state ? TWIST_HEIGHTS[detail] : 0;
 
   return (
@@ -63,7 +67,7 @@ export function PackArrow({ arrow, width, height, detail, onOpen }: Props): Reac
           name={detail === 'roomy' ? pack.name : label}
           turn={turn}
           note={notes.join(' · ')}
-          cards={cardsPhrase(cardNumbers)}
+          cards={cards.length <= letters ? cards : counted(cardNumbers.length, 'card')}
           holes={holes}
           ink={changed ? colours.white : pack.displayHex}
           width={width}
@@ -92,9 +96,11 @@ function TwistStrip({ state: { twist, alert }, detail }: { state: PackState; det
   const backgroundColor = flagged ? colours.danger : TONE_WASHES[tone];
   return (
     <View style={[layout.centre, { height: TWIST_HEIGHTS[detail], backgroundColor }]}>
-      <Text preset="tag" colour={flagged ? colours.white : TONE_INKS[tone]} numberOfLines={1}>
-        {flagged && detail !== 'least' ? `${amount} !` : amount}
-      </Text>
+      {detail !== 'least' && (
+        <Text preset="tag" colour={flagged ? colours.white : TONE_INKS[tone]} numberOfLines={1}>
+          {flagged ? `${amount} !` : amount}
+        </Text>
+      )}
     </View>
   );
 }

@@ -13,6 +13,8 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 
 export const RAIL_HEIGHT = 54;
 const NARROWEST = 122;
+const BADGE_WIDTH = 86;
+const LETTER_WIDTH = 7;
 
 const LOOKS = {
   badge: { ink: colours.danger, backgroundColor: colours.dangerWash },
@@ -63,20 +65,21 @@ const RailItem = memo(function RailItem(props: Item & Pick<Props, 'onOpen'>) {
   );
 });
 
-function alertItem({ pack, alert }: PackState): Item {
+function alertItem({ pack, alert }: PackState, label: string): Item {
   const caption = alertCaption(alert!);
   const target = `pack ${pack.id}` as const;
   if (isFlagged(alert)) {
     const name = `Reverse ${pack.name}, ${caption}`;
-    return { look: 'badge', text: caption, more: pack.name, name, target };
+    return { look: 'badge', text: caption, more: label, name, target };
   }
   const look = alert!.kind === 'countdown' ? 'caution' : 'calm';
-  return { look, text: `${pack.name}: ${caption}`, name: `${caption}, ${pack.name}`, target };
+  return { look, text: `${label}: ${caption}`, name: `${caption}, ${pack.name}`, target };
 }
 
 interface Props {
   pick: number;
   states: PackState[];
+  labels: string[];
   /** "cards 1–2", if any are flipped before this turn. */
   toFlip: string | null;
   /** The headline of a note that has no room of its own. */
@@ -87,7 +90,8 @@ interface Props {
 }
 
 /** The two things that matter most about twist on this pick. A badge that appears moves nothing. */
-export function TwistRail({ pick, states, toFlip, note, byCard, onOpen }: Props): ReactElement {
+export function TwistRail(props: Props): ReactElement {
+  const { pick, states, labels, toFlip, note, byCard, onOpen } = props;
   const { width, textScale } = useScreen();
   const flagged = states.filter(({ alert }) => isFlagged(alert));
   const alerts = [...flagged, ...states.filter(({ alert }) => alert && !isFlagged(alert))];
@@ -97,16 +101,25 @@ export function TwistRail({ pick, states, toFlip, note, byCard, onOpen }: Props)
   useAnnouncement(now);
   useAnnouncement(flagged.length > 0 ? flagSummary(flagged.map(({ pack }) => pack)) : null);
 
+  const room = width - 2 * space.m - TARGET - 2 * space.xs;
+  const slots = room >= 2 * NARROWEST * textScale || note ? 2 : 1;
+  const crowded =
+    slots === 2 && alerts.length + [note, news ?? standing].filter(Boolean).length > 1;
+  const letters = ((crowded ? room / 2 : room) / textScale - BADGE_WIDTH) / LETTER_WIDTH;
+  const itemOf = (state: PackState): Item => {
+    const { name } = state.pack;
+    return alertItem(state, name.length <= letters ? name : labels[states.indexOf(state)]);
+  };
+
   const status = news?.text ?? standing;
-  const items: Item[] = alerts.slice(0, 1).map(alertItem);
+  const items: Item[] = alerts.slice(0, 1).map(itemOf);
   if (note) items.unshift({ look: 'caution', text: `${note} ›`, name: note, target: 'notes' });
   if (now) items.unshift({ look: 'now', text: now, target: toFlip ? 'cards' : 'packs' });
   else if (status)
     items.push({ look: 'calm', text: status, more: news ? standing : undefined, target: 'packs' });
-  items.push(...alerts.slice(1, 2).map(alertItem));
+  items.push(...alerts.slice(1, 2).map(itemOf));
 
-  const room = width - 2 * space.m - TARGET - 2 * space.xs;
-  const shown = items.slice(0, room >= 2 * NARROWEST * textScale || note ? 2 : 1);
+  const shown = items.slice(0, slots);
   const unseen = items.length + Math.max(0, alerts.length - 2) - shown.length;
   return (
     <View style={styles.rail}>

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { colours, space } from '@/shared/theme/tokens';
 import { Text } from '../ui/Text';
 
+export const ADVICE_HEIGHT = 52;
+
 export function UnweavingAdvice({ nextPick }: { nextPick: number }): ReactElement {
   return (
-    <Text preset="caption" colour={colours.unweaving} style={styles.advice}>
-      Pick {nextPick} is taken to be unwoven. If its weft is in, tap Weave on and Next first.
+    <Text preset="caption" colour={colours.unweaving} numberOfLines={2} style={styles.advice}>
+      If pick {nextPick} is already woven, tap Weave on and Next first.
     </Text>
   );
 }

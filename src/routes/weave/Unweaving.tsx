@@ -3,7 +3,7 @@ import { CheckCardsSheet } from '@/components/loom/CheckCardsSheet';
 import { LoomFrame } from '@/components/loom/LoomFrame';
 import { LoomStage } from '@/components/loom/LoomStage';
 import { RAIL_HEIGHT } from '@/components/loom/TwistRail';
-import { UnweavingAdvice, UnweavingLine } from '@/components/loom/UnweavingWords';
+import { ADVICE_HEIGHT, UnweavingAdvice, UnweavingLine } from '@/components/loom/UnweavingWords';
 import { WovenBand } from '@/components/loom/WovenBand';
 import { Overlay } from '@/components/ui/Overlay';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -46,10 +46,10 @@ export function Unweaving({ band, session, loom, ahead, view, newestPick }: AtLo
         steps={steps}
         cards={cards}
         lineHeight={RAIL_HEIGHT}
-        notesHeight={0}
-        above={() => (
+        notesHeight={ADVICE_HEIGHT}
+        above={(adviceFits) => (
           <>
-            <UnweavingAdvice nextPick={ahead.pick} />
+            {adviceFits && <UnweavingAdvice nextPick={ahead.pick} />}
             <WovenBand cloth={loom.cloth} pick={pick} newestPick={newestPick} />
           </>
         )}

@@ -12,6 +12,7 @@ import { cardsAfter, cardStepsAt, packStatesAt } from '@/shared/weaving/loom';
 import { chartPlaceAt } from '@/shared/weaving/rows';
 import { moveBy } from '@/shared/weaving/session';
 import { cardsToFlip, turnsByCard } from '@/shared/words/loomWords';
+import { packLabels } from '@/shared/words/packLabels';
 import { useStack } from '../navigation';
 import { useAppDispatch } from '../storeHooks';
 import { LoomSheets, type LoomSheet } from './LoomSheets';
@@ -82,6 +83,7 @@ export function Weaving(atLoom: AtLoom): ReactElement {
           <TwistRail
             pick={pick}
             states={states}
+            labels={packLabels(band.design.packs)}
             toFlip={cardsToFlip(steps)}
             note={notesFit ? undefined : notes[0]?.headline}
             byCard={view === 'card'}

@@ -80,7 +80,7 @@ const CARD_SIZES = [
   [15, 44],
   [15, 36],
   [13, 30],
-  [12, 24],
+  [12, 26],
 ];
 
 /** Every size that the deck comes in, largest first. None depends on the pick, so nothing jumps. */

@@ -13,6 +13,8 @@ export interface PackOutlook {
   highest: number;
   /** The next pick that takes it over the limit, once it is within it. */
   overAt: number | null;
+  /** If it is over the limit now, the highest that it goes before it comes back. */
+  peakFirst: number | null;
   /** It is over the limit and does not come back. */
   stuck: boolean;
 }
@@ -23,9 +25,11 @@ export function packOutlook({ strands }: LoomPack, ahead: Ahead): PackOutlook {
     .filter((strand) => isOverLimit(twistOfMost([strand], ahead.pick), ahead.limitTurns))
     .map((strand) => wayBack(strand, ahead));
   if (!backAt.every((pick) => typeof pick === 'number'))
-    return { highest, overAt: null, stuck: true };
-  const over = firstPickOver(strands, { ...ahead, pick: Math.max(ahead.pick, ...backAt) });
-  return { highest, overAt: over <= ahead.lastPick ? over : null, stuck: false };
+    return { highest, overAt: null, peakFirst: null, stuck: true };
+  const back = Math.max(ahead.pick, ...backAt);
+  const over = firstPickOver(strands, { ...ahead, pick: back });
+  const peakFirst = backAt.length > 0 ? highestTwist(strands, ahead.pick, back) : null;
+  return { highest, overAt: over <= ahead.lastPick ? over : null, peakFirst, stuck: false };
 }
 
 export interface HighestTwist {

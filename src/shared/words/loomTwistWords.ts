@@ -74,9 +74,10 @@ export const EFFECT_WORDS: Record<MotifEffect, string> = {
   breaks: 'Breaks the motif.',
 };
 
-export function outlookPhrase({ highest, overAt, stuck }: PackOutlook): string {
+export function outlookPhrase({ highest, overAt, peakFirst, stuck }: PackOutlook): string {
   const height = highest === Infinity ? 'keeps building' : `reaches ${turnsPhrase(highest)}`;
   if (stuck) return `Twist stays over the limit, and ${height}.`;
-  if (overAt !== null) return `Twist passes the limit at pick ${overAt}, and ${height}.`;
-  return `Twist goes no higher than ${turnsPhrase(highest)}.`;
+  if (overAt === null) return `Twist goes no higher than ${turnsPhrase(highest)}.`;
+  const first = peakFirst === null ? '' : ` unwinds from ${turnsPhrase(peakFirst)},`;
+  return `Twist${first} passes the limit ${first ? 'again ' : ''}at pick ${overAt}, and ${height}.`;
 }
