@@ -30,9 +30,15 @@ const TOURS = {
     ['Reverse Pack 1'],
     ['Reverse now'],
     ['Apply', 'Jump to pick', 'Go'],
-    ['Cancel', 'Start again'],
+    ['Cancel', 'Check my cards'],
+    ['Done', 'Unweave'],
+    ['Weave on', 'Pack 1 twist', 'Reverse for me'],
+    ['Cancel', 'Done', 'More'],
+    ['Start again'],
     ['Start again'],
     ['Go back', 'Continue pick 300'],
+    ['Twist of every pack'],
+    ['Done', 'By pack'],
   ],
 };
 

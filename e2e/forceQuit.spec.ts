@@ -4,7 +4,7 @@ import { bandTurning, LARGEST, randomBand, seeded } from '../testing/bands';
 import { weaveAt } from '../testing/weaves';
 import { readDatabase } from '../testing/browserDatabase';
 import { launchOptions, PHONE } from '../testing/chromium';
-import { Driver } from '../testing/driver';
+import { Driver, TO_LOOM } from '../testing/driver';
 import { watchStorage } from './watchStorage';
 
 const KILLS = Number(process.env.KILLS ?? 6);
@@ -100,7 +100,8 @@ test('reversals, untwists and swivels are kept across a force-quit', async ({}, 
   for (const name of ['Pack 1, back', 'Pack 2 twist, 0.25 turns', 'Pack 3 twist, 10.25 turns']) {
     await expect(app.find(name)).toBeVisible();
   }
-  await expect(app.control(/^Reverse /)).toHaveAccessibleName('Reverse Pack 1, Unwinding');
+  await expect(app.control('Unwinding, under the limit in 23 picks, Pack 1')).toBeVisible();
+  await expect(app.control(/^Reverse /)).toHaveCount(0);
   await close();
 });
 
@@ -141,7 +142,7 @@ test(`${KILLS} kills at random moments lose at most the tap in flight`, async ({
     const tap = editing ? 'Insert pick' : 'Next';
     const after = ({ design, pick }) =>
       editing ? { design: insertPick(design, 0), pick } : { design, pick: pick + 1 };
-    await app.tap(band.name, ...(editing ? ['Turning'] : ['Preview', 'Start weaving']), tap);
+    await app.tap(band.name, ...(editing ? ['Turning'] : ['Preview', TO_LOOM]), tap);
     await storage.settled();
     state = after(state);
 

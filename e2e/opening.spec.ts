@@ -82,7 +82,7 @@ test('an unreadable weave is replaced only after a question', async ({ app, page
 });
 
 for (const [what, sql, tab, next] of [
-  ['band', 'FROM bands WHERE', 'Bands', ['Preview', 'Start weaving']],
+  ['band', 'FROM bands WHERE', 'Bands', ['Preview', 'Continue pick 12']],
   ['weave', 'FROM sessions WHERE', 'Weave', ['Continue pick 12']],
 ]) {
   test(`a ${what} whose read failed is read again on a tap`, async ({ app, page }) => {

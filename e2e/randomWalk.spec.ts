@@ -1,4 +1,5 @@
 import { bandTurning, randomBand, seeded } from '../testing/bands';
+import { TO_LOOM } from '../testing/driver';
 import { expect, test } from './app';
 import { watchStorage } from './watchStorage';
 
@@ -9,7 +10,7 @@ const BAND_ROW = /, Edited /;
 // A leg of the walk starts on each screen, since chance alone would miss some.
 const STARTS = [
   ['Turning'],
-  ['Preview', 'Start weaving'],
+  ['Preview', TO_LOOM],
   ['Preview', 'Warp slip'],
   ['Preview'],
   ['Threading'],
@@ -95,8 +96,8 @@ async function shown(app) {
     await note(app.control(/^(Pick [1-6], |.* twist, )/));
     await app.tap('Preview', 'Warp slip');
     await note(app.field(/./));
-    await app.tap('Go back', 'Start weaving');
-    await note(app.find(/^Pick \d| twist, |, on top /));
+    await app.tap('Go back', TO_LOOM);
+    await note(app.find(/^Pick \d| twist, |, (forward|back)/));
     await app.tap('Go back', 'Go back');
   }
   return screens;
