@@ -64,20 +64,23 @@ export function highestTwist(strands: Strand[], first: number, last: number): nu
   return highest;
 }
 
-export function firstPickOver(strands: Strand[], { pick, lastPick, limitTurns }: Ahead): number {
-  const edge = limitTurns * QUARTERS_PER_TURN;
+function firstPickPast(strands: Strand[], first: number, last: number, quarters: number): number {
   return Math.min(
     ...strands.map(({ lane, zero }) =>
-      firstOutside(lane.legsBetween(pick, lastPick), within(zero, edge)),
+      firstOutside(lane.legsBetween(first, last), within(zero, quarters)),
     ),
   );
 }
 
+/** Infinity if there is none. */
+export function firstPickOver(strands: Strand[], { pick, lastPick, limitTurns }: Ahead): number {
+  return firstPickPast(strands, pick, lastPick, limitTurns * QUARTERS_PER_TURN);
+}
+
+type WayBack = number | 'building' | 'staying';
+
 /** When twist that is over the limit comes back under it, other than in a dip on its way up. */
-export function wayBack(
-  strand: Strand,
-  { pick, limitTurns }: Ahead,
-): number | 'building' | 'staying' {
+function strandWayBack(strand: Strand, pick: number, limitTurns: number): WayBack {
   const { lane, zero } = strand;
   const side = Math.sign(twistOf(strand, pick));
   const edge = zero + side * (limitTurns * QUARTERS_PER_TURN + 1);
@@ -91,30 +94,44 @@ export function wayBack(
   return building ? 'building' : 'staying';
 }
 
+/**
+ * When all of a pack's cards are within the limit. If each has come back and another is over by
+ * then, they are too far apart in twist ever to be within it together.
+ */
+export function wayBack(strands: Strand[], { pick, limitTurns }: Ahead): WayBack {
+  let at: WayBack = pick;
+  for (let tries = 0; tries <= strands.length && typeof at === 'number'; tries++) {
+    if (!isOverLimit(twistOfMost(strands, at), limitTurns)) return at;
+    at = strandWayBack(mostTwisted(strands, at), at, limitTurns);
+  }
+  return highestTwist(strands, pick, Infinity) === Infinity ? 'building' : 'staying';
+}
+
 /** Whether it has been higher than it is going to be, in the last repeat of this spell over the limit. */
-function isPastPeak(strand: Strand, { pick, limitTurns }: Ahead, peak: number): boolean {
-  const earliest = Math.max(0, pick - strand.lane.legAt(pick).turns.picks);
-  for (let at = pick - 1; at >= earliest && isOverLimit(twistOf(strand, at), limitTurns); at--) {
-    if (Math.abs(twistOf(strand, at)) > peak) return true;
+function isPastPeak(strands: Strand[], { pick, limitTurns }: Ahead, peak: number): boolean {
+  const earliest = Math.max(0, pick - strands[0].lane.legAt(pick).turns.picks);
+  for (let at = pick - 1; at >= earliest; at--) {
+    const twist = twistOfMost(strands, at);
+    if (!isOverLimit(twist, limitTurns)) return false;
+    if (Math.abs(twist) > peak) return true;
   }
   return false;
 }
 
-function alertOverLimit(strand: Strand, ahead: Ahead): TwistAlert {
+function alertOverLimit(strands: Strand[], ahead: Ahead): TwistAlert {
   const { pick, lastPick } = ahead;
-  const under = wayBack(strand, ahead);
+  const under = wayBack(strands, ahead);
   if (typeof under === 'string') return { kind: under };
-  const peak = highestTwist([strand], pick, under);
-  if (isPastPeak(strand, ahead, peak)) return { kind: 'unwinding', picks: under - pick };
-  const turnsBack =
-    firstOutside(strand.lane.legsBetween(pick, under), within(strand.zero, peak - 1)) + 1;
+  const peak = highestTwist(strands, pick, under);
+  if (isPastPeak(strands, ahead, peak)) return { kind: 'unwinding', picks: under - pick };
+  const turnsBack = firstPickPast(strands, pick, under, peak - 1) + 1;
   return turnsBack <= lastPick ? { kind: 'turnsBack', pick: turnsBack } : { kind: 'building' };
 }
 
 export function twistAlert(strands: Strand[], ahead: Ahead): TwistAlert | null {
   const { pick, lastPick, limitTurns } = ahead;
   const twist = twistOfMost(strands, pick);
-  if (isOverLimit(twist, limitTurns)) return alertOverLimit(mostTwisted(strands, pick), ahead);
+  if (isOverLimit(twist, limitTurns)) return alertOverLimit(strands, ahead);
   if (!isOverLimit(Math.abs(twist) + COUNTDOWN_PICKS, limitTurns)) return null;
   for (let picks = 1; picks <= COUNTDOWN_PICKS && pick + picks <= lastPick; picks++) {
     if (isOverLimit(twistOfMost(strands, pick + picks), limitTurns)) {

@@ -1,7 +1,6 @@
 import { range } from './lists';
 import { nextTurnRound, type Loom, type LoomPack } from './loom';
-import { firstPickOver, highestTwist, twistOfMost, wayBack, type Ahead } from './loomTwist';
-import { isOverLimit } from './twist';
+import { firstPickOver, highestTwist, wayBack, type Ahead } from './loomTwist';
 import type { Pack } from './types';
 
 // By then every plan has worked off the twist that it began with.
@@ -21,15 +20,11 @@ export interface PackOutlook {
 
 export function packOutlook({ strands }: LoomPack, ahead: Ahead): PackOutlook {
   const highest = highestTwist(strands, ahead.pick, ahead.lastPick);
-  const backAt = strands
-    .filter((strand) => isOverLimit(twistOfMost([strand], ahead.pick), ahead.limitTurns))
-    .map((strand) => wayBack(strand, ahead));
-  if (!backAt.every((pick) => typeof pick === 'number'))
-    return { highest, overAt: null, peakFirst: null, stuck: true };
-  const back = Math.max(ahead.pick, ...backAt);
+  const back = wayBack(strands, ahead);
+  if (typeof back === 'string') return { highest, overAt: null, peakFirst: null, stuck: true };
   const over = firstPickOver(strands, { ...ahead, pick: back });
-  const peakFirst = backAt.length > 0 ? highestTwist(strands, ahead.pick, back) : null;
-  return { highest, overAt: over <= ahead.lastPick ? over : null, peakFirst, stuck: false };
+  const peakFirst = back > ahead.pick ? highestTwist(strands, ahead.pick, back) : null;
+  return { highest, overAt: over < Infinity ? over : null, peakFirst, stuck: false };
 }
 
 export interface HighestTwist {

@@ -22,7 +22,8 @@ export function planHeightPhrase(loom: Loom, { pick, limitTurns }: Ahead): strin
     ? `${soon.pack.name} unwinds from ${turnsPhrase(soon.quarters)}, and then `
     : '';
   if (!isOverLimit(quarters, limitTurns)) {
-    return `${first ? `${first}no` : 'No'} pack goes past ${turnsPhrase(quarters)}.`;
+    const most = unwinds ? quarters : soon.quarters;
+    return `${first ? `${first}no` : 'No'} pack goes past ${turnsPhrase(most)}.`;
   }
   const { lowest, highest } = runningTurns(pack);
   const cause =
