@@ -4,7 +4,7 @@ import { twinsOfNewCards, withTwins } from '../weaving/newCards';
 import { lastWovenOf, totalPicksOf } from '../weaving/session';
 import type { Band } from '../weaving/types';
 import { picksForLength } from '../weaving/warp';
-import type { Mark, Stretch, WeaveSession } from '../weaving/weaveTypes';
+import type { Mark, Stretch, WeaveHistory, WeaveSession } from '../weaving/weaveTypes';
 import { readBand } from './bandRows';
 import type { Database } from './database';
 import { writeSession } from './sessionRows';
@@ -104,11 +104,22 @@ function byCard(old: OldHistory, cardIds: string[]): { stretches: Stretch[]; mar
   return { stretches, marks: [...corrections, ...marks] };
 }
 
+/** Format 1 kept extra repeats after a new length had ended them. The stored total tells. */
+function extensionOf(
+  { extension }: OldHistory,
+  row: OldRow,
+  { warp }: Band,
+): WeaveHistory['extension'] {
+  const slipPicks = picksForLength(warp);
+  if (!extension || slipPicks === null || slipPicks < extension.slipPicks) return null;
+  const ended = slipPicks > extension.slipPicks && (row.total_picks ?? 0) < extension.to;
+  return ended ? null : { picks: extension.to, lengthCm: warp.lengthCm! };
+}
+
 function upgraded(row: OldRow, band: Band): WeaveSession {
-  const { design, warp } = band;
+  const { design } = band;
   const stored: OldHistory = JSON.parse(row.history);
   const old = upToDate(stored, band, row.current_pick);
-  const extended = old.extension && old.extension.slipPicks <= (picksForLength(warp) ?? 0);
   const session: WeaveSession = {
     bandId: band.id,
     currentPick: row.current_pick,
@@ -120,7 +131,7 @@ function upgraded(row: OldRow, band: Band): WeaveSession {
         old,
         design.cards.map(({ id }) => id),
       ),
-      extension: extended ? { picks: old.extension!.to, lengthCm: warp.lengthCm! } : null,
+      extension: extensionOf(old, row, band),
     },
     lastWoven: null,
     updatedAt: row.updated_at,

@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 import { designShape } from '../input/parseBand';
 import { validDesign } from '../input/validBand';
+import { LIMITS, type Range } from '../weaving/limits';
 import type { WeaveSession } from '../weaving/weaveTypes';
 import { parseHistory, pickSchema } from './storedHistory';
+
+const numberWithin = ({ min, max }: Range) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 const sessionSchema: v.GenericSchema<unknown, WeaveSession> = v.object({
   bandId: v.string(),
@@ -14,8 +17,8 @@ const sessionSchema: v.GenericSchema<unknown, WeaveSession> = v.object({
   lastWoven: v.nullable(
     v.object({
       design: v.pipe(designShape, v.transform(validDesign)),
-      lengthCm: v.nullable(v.number()),
-      picksPerCm: v.number(),
+      lengthCm: v.nullable(numberWithin(LIMITS.lengthCm)),
+      picksPerCm: numberWithin(LIMITS.picksPerCm),
     }),
   ),
   updatedAt: v.pipe(v.string(), v.isoTimestamp()),
