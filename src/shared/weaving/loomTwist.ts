@@ -104,6 +104,7 @@ export function wayBack(strands: Strand[], { pick, limitTurns }: Ahead): WayBack
     if (!isOverLimit(twistOfMost(strands, at), limitTurns)) return at;
     at = strandWayBack(mostTwisted(strands, at), at, limitTurns);
   }
+  if (strands.length === 1) return at;
   return highestTwist(strands, pick, Infinity) === Infinity ? 'building' : 'staying';
 }
 
