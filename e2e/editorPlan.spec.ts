@@ -118,3 +118,22 @@ test('the warp slip counts the repeats that were added at the loom', async ({ ap
   await app.tap('Weave another repeat', 'Go back', 'Warp slip');
   await expect(app.text('The band takes 20 picks')).toBeVisible();
 });
+
+for (const fontSize of [16, 32]) {
+  test(`the longest footer line is shown whole at a text size of ${fontSize}`, async ({
+    app,
+    page,
+  }) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+    const turns = 'FB'.repeat(60) + 'F'.repeat(61) + 'B'.repeat(61);
+    await app.edit(bandTurning(turns, turns, turns), 'Turning');
+    const row = app.control('Pack 1 twist');
+    const line = row.getByText(
+      'Over the limit from pick 137; peaks at 15.25 turns on pick 181, then unwinds',
+    );
+    await expect(line).toBeInViewport({ ratio: 1 });
+    await expect(app.control('Pack 2 twist')).not.toBeInViewport({ ratio: 0.02 });
+    await expect(app.control('Pick 5, Pack 1')).toBeInViewport({ ratio: 0.95 });
+  });
+}

@@ -11,6 +11,8 @@ import { Tick, TICK_WIDTH } from './Tick';
 
 const STRIP_PICKS = 16;
 const CELL_SIZES = { min: 5, max: 28 };
+// A narrow band that has to scroll anyway is drawn about this wide.
+const SCROLLING_WIDTH = 72;
 // To have every tick in view, stitches may be this small. So many picks are left round the ticks.
 const OVERVIEW = { cell: 2.5, marginPicks: 8 };
 
@@ -31,7 +33,9 @@ export function BandScroll(props: Props): ReactElement {
   const { cloth, firstPick = 1, picks, width, height, ticks, overview } = props;
   const before = firstPick - 1;
   const cards = cloth.cards.length;
-  const fitted = clamp(cellFilling(height - 2 * space.s, picks), CELL_SIZES.min, CELL_SIZES.max);
+  const filling = cellFilling(height - 2 * space.s, picks);
+  const wanted = filling < CELL_SIZES.min ? SCROLLING_WIDTH / cards : filling;
+  const fitted = clamp(wanted, CELL_SIZES.min, CELL_SIZES.max);
   const apart = ticks[ticks.length - 1] - ticks[0];
   const spanning = cellFilling(height, apart + OVERVIEW.marginPicks);
   const spans = overview && spanning >= OVERVIEW.cell;

@@ -15,7 +15,7 @@ import { useStableCallback } from '../ui/useStableCallback';
 import { TONE_INKS } from './tones';
 import { TwistRow } from './TwistRow';
 
-const ROW_HEIGHT = 56;
+const ROW = { figures: 26, line: 15 };
 // Of the room. The rows take the larger share only if that shows every pack.
 const SHARE = { some: 0.18, all: 0.24 };
 
@@ -38,7 +38,9 @@ export function TwistFooter(props: Props): ReactElement {
   const { packs, passing, planned } = forecast;
   const onOpen = useStableCallback(props.onOpen);
   const onBalance = useStableCallback(props.onBalance);
-  const size = Math.round(ROW_HEIGHT * Math.min(useScreen().textScale, growth.grid));
+  const scale = clamp(useScreen().textScale, 1, growth.grid);
+  // The longest status takes two lines on the narrowest phone, and three in large text.
+  const size = Math.round((ROW.figures + (scale > 1 ? 3 : 2) * ROW.line) * scale);
   const allFit = packs.length * size <= room * SHARE.all;
   const rows = allFit
     ? packs.length

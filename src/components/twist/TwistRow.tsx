@@ -47,7 +47,7 @@ export const TwistRow = memo(function TwistRow(props: Props): ReactElement {
             </Text>
           )}
         </View>
-        <Text preset="small" colour={TONE_INKS[tone]} numberOfLines={2}>
+        <Text preset="small" colour={TONE_INKS[tone]}>
           {text}
         </Text>
       </Tap>

@@ -57,7 +57,8 @@ export function highestTwist(strands: Strand[], first: number, last: number): nu
   let highest = 0;
   for (const { lane, zero } of strands) {
     for (const leg of lane.legsBetween(first, last)) {
-      const { low, high } = countsBetween(leg, leg.from, leg.until);
+      // From the pick before, which often ends a repeat, so that whole repeats are not walked.
+      const { low, high } = countsBetween(leg, Math.max(first, leg.from - 1), leg.until);
       highest = Math.max(highest, high - zero, zero - low);
     }
   }

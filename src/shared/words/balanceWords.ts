@@ -13,9 +13,10 @@ export interface Height {
 }
 
 export function heightOf({ loom, plan, ahead }: WeaveAhead): Height {
-  const highest = highestOnLoom(loom, ahead.pick, Infinity);
+  // Counting from before pick 1 takes the first repeat in one step.
+  const highest = highestOnLoom(loom, ahead.pick === 1 ? 0 : ahead.pick, Infinity);
   const over = highest !== null && isOverLimit(highest.quarters, ahead.limitTurns);
-  if (plan || !highest) return { text: planHeightPhrase(loom, ahead), over };
+  if (plan || !highest) return { text: planHeightPhrase(loom, ahead, highest), over };
   const { pack, quarters } = highest;
   if (quarters === Infinity) return { text: `${pack.name} keeps building.`, over };
   const turns = turnsPhrase(quarters);

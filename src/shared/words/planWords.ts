@@ -12,8 +12,11 @@ export function planPicturePhrase({ swing }: Plan): string {
 }
 
 /** How high it lets twist go from here, and where it leaves it in the long run. */
-export function planHeightPhrase(loom: Loom, { pick, limitTurns }: Ahead): string {
-  const soon = highestOnLoom(loom, pick, Infinity);
+export function planHeightPhrase(
+  loom: Loom,
+  { pick, limitTurns }: Ahead,
+  soon = highestOnLoom(loom, pick, Infinity),
+): string {
   const settled = highestOnceSettled(loom);
   if (!soon || !settled) return 'Every pack is on swivels.';
   const { pack, quarters } = settled;
