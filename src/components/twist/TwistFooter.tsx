@@ -16,8 +16,8 @@ import { TONE_INKS } from './tones';
 import { TwistRow } from './TwistRow';
 
 const ROW = { figures: 26, line: 15 };
-// Of the room. The rows take the larger share only if that shows every pack.
-const SHARE = { some: 0.18, all: 0.24 };
+// Of the room. Two packs get more, so that neither has to be scrolled to.
+const SHARE = { some: 0.18, pair: 0.33 };
 
 interface Props {
   design: Design;
@@ -41,10 +41,8 @@ export function TwistFooter(props: Props): ReactElement {
   const scale = clamp(useScreen().textScale, 1, growth.grid);
   // The longest status takes two lines on the narrowest phone, and three in large text.
   const size = Math.round((ROW.figures + (scale > 1 ? 3 : 2) * ROW.line) * scale);
-  const allFit = packs.length * size <= room * SHARE.all;
-  const rows = allFit
-    ? packs.length
-    : clamp(Math.floor((room * SHARE.some) / size), 1, packs.length);
+  const share = packs.length === 2 ? SHARE.pair : SHARE.some;
+  const rows = clamp(Math.floor((room * share) / size), 1, packs.length);
   const viewport = rows * size;
   const scroller = useRef<ScrollViewInstance>(null);
   const list = useScrollWindow(scroller, {
