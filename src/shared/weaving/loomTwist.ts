@@ -89,8 +89,11 @@ function strandWayBack(strand: Strand, pick: number, limitTurns: number): WayBac
   let building = false;
   for (const leg of lane.legsBetween(pick, Infinity)) {
     building = !leg.planned && side * leg.sign * leg.turns.net > 0;
-    const under = building ? Infinity : firstOutside([leg], over);
-    if (under < Infinity) return under;
+    let under = building ? Infinity : firstOutside([leg], over);
+    if (under === Infinity) continue;
+    // The leg before may have ended in a dip.
+    while (!isOverLimit(twistOf(strand, under - 1), limitTurns)) under--;
+    return under;
   }
   return building ? 'building' : 'staying';
 }

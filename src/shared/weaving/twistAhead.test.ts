@@ -81,6 +81,12 @@ it('does not call a pack unwinding while another of its cards is building', () =
   expect([twist, alert]).toEqual([-39, { kind: 'building' }]);
 });
 
+it('counts a dip as the way back if a reversal follows in it', () => {
+  const band = bandTurning('F'.repeat(19) + 'B'.repeat(6));
+  const session = reversePack(weaveAt(band, 20), band, 'pack0', 26);
+  expect(packsShown(band, session)[0].alert).toEqual({ kind: 'unwinding', picks: 2 });
+});
+
 it('says how high twist will go, and when it next passes the limit', () => {
   for (const { state, ahead, over, most, first, grows, where } of packsAhead(200)) {
     const { pick, lastPick } = ahead;
