@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Focus } from '@/components/ui/useScrollWindow';
 import { redo, undo } from '@/shared/store/editActions';
 import { toastHidden } from '@/shared/store/noticesSlice';
-import { historyOf } from '@/shared/store/undoSlice';
+import { undoStepsOf } from '@/shared/store/undoSlice';
 import { colours, space } from '@/shared/theme/tokens';
 import type { DesignChange } from '@/shared/weaving/designChange';
 import { forecastOf, isRed } from '@/shared/weaving/forecast';
@@ -38,8 +38,8 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
   const session = useSelectorInFront(({ library }) => library.sessions[bandId]);
   const project = useMemo(() => ({ band, limitTurns, session }), [band, limitTurns, session]);
   const forecast = useMemo(() => forecastOf(project), [project]);
-  const canUndo = useAppSelector((state) => historyOf(state.undo, bandId).past.length > 0);
-  const canRedo = useAppSelector((state) => historyOf(state.undo, bandId).future.length > 0);
+  const canUndo = useAppSelector((state) => undoStepsOf(state.undo, bandId).past.length > 0);
+  const canRedo = useAppSelector((state) => undoStepsOf(state.undo, bandId).future.length > 0);
 
   // Held here, so that a look at Preview does not lose the weaver's place in a grid.
   const [segment, setSegment] = useState<Segment>('Threading');

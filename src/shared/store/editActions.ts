@@ -6,7 +6,7 @@ import type { Design } from '../weaving/types';
 import { changeBand } from './bandActions';
 import { offerUndo, toastShown } from './noticesSlice';
 import type { State, Thunk } from './store';
-import { historyChanged, historyOf } from './undoSlice';
+import { undoStepsChanged, undoStepsOf } from './undoSlice';
 
 export type Edit = (design: Design) => Design;
 
@@ -22,8 +22,8 @@ export function editDesign(bandId: string, edit: Edit): Thunk<Design | null> {
       return null;
     }
     if (isEqual(design, before)) return before;
-    const { past } = historyOf(getState().undo, bandId);
-    dispatch(historyChanged({ bandId, past: [...past, before], future: [] }));
+    const { past } = undoStepsOf(getState().undo, bandId);
+    dispatch(undoStepsChanged({ bandId, past: [...past, before], future: [] }));
     dispatch(changeBand(bandId, { design }));
     return design;
   };
@@ -58,9 +58,9 @@ function amendedSteps(steps: Design[], edit: Edit, design: Design): Design[] {
 export function amendDesign(bandId: string, edit: Edit): Thunk {
   return (dispatch, getState) => {
     const design = edit(designIn(getState(), bandId));
-    const history = historyOf(getState().undo, bandId);
-    const past = amendedSteps([...history.past].reverse(), edit, design).reverse();
-    dispatch(historyChanged({ bandId, past, future: amendedSteps(history.future, edit, design) }));
+    const steps = undoStepsOf(getState().undo, bandId);
+    const past = amendedSteps([...steps.past].reverse(), edit, design).reverse();
+    dispatch(undoStepsChanged({ bandId, past, future: amendedSteps(steps.future, edit, design) }));
     dispatch(changeBand(bandId, { design }));
   };
 }
@@ -68,10 +68,10 @@ export function amendDesign(bandId: string, edit: Edit): Thunk {
 /** Undo and Redo give what they changed, so that it can be shown. */
 export function undo(bandId: string): Thunk<DesignChange | null> {
   return (dispatch, getState) => {
-    const { past, future } = historyOf(getState().undo, bandId);
+    const { past, future } = undoStepsOf(getState().undo, bandId);
     if (past.length === 0) return null;
     const undone = designIn(getState(), bandId);
-    dispatch(historyChanged({ bandId, past: past.slice(0, -1), future: [undone, ...future] }));
+    dispatch(undoStepsChanged({ bandId, past: past.slice(0, -1), future: [undone, ...future] }));
     dispatch(changeBand(bandId, { design: past[past.length - 1] }));
     return designChange(undone, past[past.length - 1]);
   };
@@ -79,10 +79,10 @@ export function undo(bandId: string): Thunk<DesignChange | null> {
 
 export function redo(bandId: string): Thunk<DesignChange | null> {
   return (dispatch, getState) => {
-    const { past, future } = historyOf(getState().undo, bandId);
+    const { past, future } = undoStepsOf(getState().undo, bandId);
     if (future.length === 0) return null;
     const current = designIn(getState(), bandId);
-    dispatch(historyChanged({ bandId, past: [...past, current], future: future.slice(1) }));
+    dispatch(undoStepsChanged({ bandId, past: [...past, current], future: future.slice(1) }));
     dispatch(changeBand(bandId, { design: future[0] }));
     return designChange(current, future[0]);
   };

@@ -7,7 +7,7 @@ import { addPick, flipTurn } from '../weaving/pickEdits';
 import { changeBand, createBand, deleteBand, duplicateBand } from './bandActions';
 import { amendDesign, editDesign, redo, removeFromDesign, undo } from './editActions';
 import { acceptUndo } from './noticesSlice';
-import { historyOf } from './undoSlice';
+import { undoStepsOf } from './undoSlice';
 
 const longer = editDesign('band', addPick);
 const withoutPack = removeFromDesign('band', (old) => deletePack(old, 'pack1'), 'Deleted.');
@@ -30,10 +30,10 @@ it('keeps 200 steps for each of the 10 bands edited last', async () => {
   const { dispatch, getState, band } = await openedStore();
   for (let step = 0; step < 210; step++) dispatch(longer);
   for (let copy = 0; copy < 10; copy++) {
-    expect(historyOf(getState().undo, 'band').past).toHaveLength(200);
+    expect(undoStepsOf(getState().undo, 'band').past).toHaveLength(200);
     dispatch(editDesign(dispatch(duplicateBand(band)), addPick));
   }
-  expect(historyOf(getState().undo, 'band').past).toEqual([]);
+  expect(undoStepsOf(getState().undo, 'band').past).toEqual([]);
 });
 
 it('clears Redo with a new edit', async () => {
@@ -65,7 +65,7 @@ it('leaves an amendment in place through Undo and Redo', async () => {
 it('drops the step that an amendment has emptied', async () => {
   const { dispatch, getState } = await openedStore();
   [editDesign('band', swivels), amendDesign('band', swivels)].forEach(dispatch);
-  expect(historyOf(getState().undo, 'band').past).toEqual([]);
+  expect(undoStepsOf(getState().undo, 'band').past).toEqual([]);
 });
 
 it('brings a deleted band back with its weave and its dates', async () => {

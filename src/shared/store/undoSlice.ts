@@ -5,7 +5,7 @@ const STEPS_KEPT = 200;
 const BANDS_KEPT = 10;
 
 /** Snapshots share all that an edit left alone, so they are small. */
-export interface History {
+export interface UndoSteps {
   bandId: string;
   past: Design[];
   future: Design[];
@@ -14,18 +14,18 @@ export interface History {
 /** The band edited last comes first. */
 export const undoSlice = createSlice({
   name: 'undo',
-  initialState: [] as History[],
+  initialState: [] as UndoSteps[],
   reducers: {
-    historyChanged(histories, { payload }: PayloadAction<History>) {
-      const others = histories.filter(({ bandId }) => bandId !== payload.bandId);
+    undoStepsChanged(all, { payload }: PayloadAction<UndoSteps>) {
+      const others = all.filter(({ bandId }) => bandId !== payload.bandId);
       const changed = { ...payload, past: payload.past.slice(-STEPS_KEPT) };
       return [changed, ...others].slice(0, BANDS_KEPT);
     },
   },
 });
 
-export const { historyChanged } = undoSlice.actions;
+export const { undoStepsChanged } = undoSlice.actions;
 
-export function historyOf(histories: History[], bandId: string): History {
-  return histories.find((history) => history.bandId === bandId) ?? { bandId, past: [], future: [] };
+export function undoStepsOf(all: UndoSteps[], bandId: string): UndoSteps {
+  return all.find((steps) => steps.bandId === bandId) ?? { bandId, past: [], future: [] };
 }

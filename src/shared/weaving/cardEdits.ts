@@ -7,14 +7,21 @@ function changeCard(design: Design, index: number, change: Partial<Card>): Desig
   return { ...design, cards: replaced(design.cards, index, { ...design.cards[index], ...change }) };
 }
 
-export function paintHole(design: Design, card: number, hole: number, colourId: string): Design {
-  const { holes } = design.cards[card];
-  if (holes[hole] === colourId) return design;
-  return changeCard(design, card, { holes: replaced(holes, hole, colourId) });
+export function paintHole(
+  design: Design,
+  cardIndex: number,
+  holeIndex: number,
+  colourId: string,
+): Design {
+  const { holes } = design.cards[cardIndex];
+  if (holes[holeIndex] === colourId) return design;
+  return changeCard(design, cardIndex, { holes: replaced(holes, holeIndex, colourId) });
 }
 
-export function flipSlant(design: Design, card: number): Design {
-  return changeCard(design, card, { slant: design.cards[card].slant === 'S' ? 'Z' : 'S' });
+export function flipSlant(design: Design, cardIndex: number): Design {
+  return changeCard(design, cardIndex, {
+    slant: design.cards[cardIndex].slant === 'S' ? 'Z' : 'S',
+  });
 }
 
 export function swapBAndD(design: Design): Design {
@@ -25,18 +32,21 @@ export function swapBAndD(design: Design): Design {
   return { ...design, cards };
 }
 
-export function addCardAfter(design: Design, card: number, id: string): Design {
+export function addCardAfter(design: Design, cardIndex: number, id: string): Design {
   if (design.cards.length >= LIMITS.cards.max) {
     throw new Refusal(`A band holds at most ${LIMITS.cards.max} cards.`);
   }
-  return { ...design, cards: inserted(design.cards, card + 1, { ...design.cards[card], id }) };
+  return {
+    ...design,
+    cards: inserted(design.cards, cardIndex + 1, { ...design.cards[cardIndex], id }),
+  };
 }
 
-export function removeCard(design: Design, card: number): Design {
+export function removeCard(design: Design, cardIndex: number): Design {
   if (design.cards.length <= LIMITS.cards.min) {
     throw new Refusal(`A band needs at least ${LIMITS.cards.min} cards.`);
   }
-  return withoutEmptyPacks({ ...design, cards: removed(design.cards, card) });
+  return withoutEmptyPacks({ ...design, cards: removed(design.cards, cardIndex) });
 }
 
 export function moveCard(design: Design, from: number, to: number): Design {

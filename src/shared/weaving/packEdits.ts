@@ -10,9 +10,9 @@ export function withoutEmptyPacks(design: Design): Design {
   return { ...design, packs: design.packs.filter((pack) => used.has(pack.id)) };
 }
 
-export function assignCard(design: Design, card: number, packId: string): Design {
-  if (design.cards[card].packId === packId) return design;
-  const cards = patched(design.cards, design.cards[card].id, { packId });
+export function assignCard(design: Design, cardIndex: number, packId: string): Design {
+  if (design.cards[cardIndex].packId === packId) return design;
+  const cards = patched(design.cards, design.cards[cardIndex].id, { packId });
   return withoutEmptyPacks({ ...design, cards });
 }
 
@@ -21,21 +21,21 @@ function packNamed(design: Design, name: string): string | undefined {
 }
 
 /** The new pack takes one card and that card's turning, so the picture stays as it is. */
-export function addPack(design: Design, card: number, id: string): Design {
+export function addPack(design: Design, cardIndex: number, id: string): Design {
   if (design.packs.length >= LIMITS.packs.max) {
     throw new Refusal(`A band holds at most ${LIMITS.packs.max} packs.`);
   }
-  const source = packById(design, design.cards[card].packId);
+  const source = packById(design, design.cards[cardIndex].packId);
   if (cardNumbersOf(design, source.id).length === 1) {
     throw new Refusal(
-      `Card ${card + 1} already has ${source.name} to itself. Start from another card’s pack chip.`,
+      `Card ${cardIndex + 1} already has ${source.name} to itself. Start from another card’s pack chip.`,
     );
   }
   let number = 1;
   while (packNamed(design, `Pack ${number}`)) number++;
   const displayHex = unusedPackColour(design.packs.map((pack) => pack.displayHex));
   const pack = { id, name: `Pack ${number}`, displayHex, onSwivels: false, turns: source.turns };
-  return assignCard({ ...design, packs: [...design.packs, pack] }, card, id);
+  return assignCard({ ...design, packs: [...design.packs, pack] }, cardIndex, id);
 }
 
 export function renamePack(design: Design, packId: string, name: string): Design {

@@ -11,29 +11,29 @@ export function rewriteTurns(design: Design, rewrite: (pack: Pack) => string): D
   return { ...design, packs: design.packs.map((pack) => ({ ...pack, turns: rewrite(pack) })) };
 }
 
-export function flipTurn(design: Design, pick: number, packIndex: number): Design {
+export function flipTurn(design: Design, pickIndex: number, packIndex: number): Design {
   const pack = design.packs[packIndex];
-  const turns = spliced(pack.turns, pick, 1, opposite(pack.turns[pick]));
+  const turns = spliced(pack.turns, pickIndex, 1, opposite(pack.turns[pickIndex]));
   return { ...design, packs: replaced(design.packs, packIndex, { ...pack, turns }) };
 }
 
 /** Puts a copy of a pick next to it. */
-export function insertPick(design: Design, pick: number): Design {
+export function insertPick(design: Design, pickIndex: number): Design {
   if (picksPerRepeat(design) >= LIMITS.picks.max) {
     throw new Refusal(`A repeat holds at most ${LIMITS.picks.max} picks.`);
   }
-  return rewriteTurns(design, ({ turns }) => spliced(turns, pick, 0, turns[pick]));
+  return rewriteTurns(design, ({ turns }) => spliced(turns, pickIndex, 0, turns[pickIndex]));
 }
 
 export function addPick(design: Design): Design {
   return insertPick(design, picksPerRepeat(design) - 1);
 }
 
-export function deletePick(design: Design, pick: number): Design {
+export function deletePick(design: Design, pickIndex: number): Design {
   if (picksPerRepeat(design) <= LIMITS.picks.min) {
     throw new Refusal('The only pick cannot be deleted.');
   }
-  return rewriteTurns(design, ({ turns }) => spliced(turns, pick, 1));
+  return rewriteTurns(design, ({ turns }) => spliced(turns, pickIndex, 1));
 }
 
 export function movePick(design: Design, from: number, to: number): Design {
