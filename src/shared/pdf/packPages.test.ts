@@ -62,7 +62,7 @@ function weaveFromPaper(text, label, column, picks) {
 it.each(knownDrafts())('$name can be woven from its PDF', async (draft) => {
   const band = planned(bandFromDraft(draft));
   const text = await textOf(band);
-  countedPlan(band.design, 4, 400).forEach(({ turns }, packIndex) => {
+  draft.expected.planAtLimit4.turnsByPack.forEach((turns, packIndex) => {
     const column = band.design.packs[packIndex].turns;
     expect(weaveFromPaper(text, `P${packIndex + 1}`, column, turns.length).turns).toBe(turns);
   });
