@@ -15,10 +15,12 @@ const LEAST_DRAWING = 48;
 
 interface Props extends Omit<ComponentProps<typeof TurningTable>, 'packs' | 'width'> {
   design: Design;
+  /** The whole segment's height. A notice leaves it alone, and so redraws nothing. */
+  room: number;
 }
 
 /** The table with its live drawing: beside it where both are narrow enough, and above it if not. */
-export function TurningWorkspace({ design, ...table }: Props): ReactElement {
+export function TurningWorkspace({ design, room, ...table }: Props): ReactElement {
   const { cards, packs } = design;
   const screen = useScreen();
   const [height, onLayout] = useHeight(screen.height * 0.5);
@@ -27,7 +29,7 @@ export function TurningWorkspace({ design, ...table }: Props): ReactElement {
   const tallest = cards.length > 60 ? 60 : 104;
   const drawing = beside
     ? { width: clamp(cards.length * 7 + space.xl, 112, screen.width * 0.44), height }
-    : { width: screen.width, height: clamp(height / 6, LEAST_DRAWING, tallest) };
+    : { width: screen.width, height: clamp(room / 9, LEAST_DRAWING, tallest) };
   const drawn = beside || height - drawing.height >= TABLE_NEEDS;
   return (
     <View onLayout={onLayout} style={[styles.workspace, beside && styles.beside]}>

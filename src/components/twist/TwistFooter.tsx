@@ -26,6 +26,8 @@ interface Props {
   onLoom: boolean;
   /** The height that the footer shares with the table. */
   room: number;
+  /** A notice is taking some of it. */
+  crowded: boolean;
   focus: Focus;
   onFocus: (packIndex: number) => void;
   onOpen: (packId: string) => void;
@@ -34,14 +36,14 @@ interface Props {
 }
 
 export function TwistFooter(props: Props): ReactElement {
-  const { design, forecast, onLoom, room, focus, onFocus, onBalanceAll } = props;
+  const { design, forecast, onLoom, room, crowded, focus, onFocus, onBalanceAll } = props;
   const { packs, passing, planned } = forecast;
   const onOpen = useStableCallback(props.onOpen);
   const onBalance = useStableCallback(props.onBalance);
   const scale = clamp(useScreen().textScale, 1, growth.grid);
   // The longest status takes two lines on the narrowest phone, and three in large text.
   const size = Math.round((ROW.figures + (scale > 1 ? 3 : 2) * ROW.line) * scale);
-  const share = packs.length === 2 ? SHARE.pair : SHARE.some;
+  const share = packs.length === 2 && !crowded ? SHARE.pair : SHARE.some;
   const rows = clamp(Math.floor((room * share) / size), 1, packs.length);
   const viewport = rows * size;
   const scroller = useRef<ScrollViewInstance>(null);

@@ -81,6 +81,7 @@ export function TurningView({ project, forecast, pick, shownPack, onPick }: Prop
   return (
     <View onLayout={onLayout} style={layout.fill}>
       <TurningWorkspace
+        room={height}
         design={design}
         forecast={forecast}
         selected={pick}
@@ -115,7 +116,8 @@ export function TurningView({ project, forecast, pick, shownPack, onPick }: Prop
         design={design}
         forecast={forecast}
         onLoom={project.session !== undefined}
-        room={report ? height / 2 : height}
+        room={height}
+        crowded={report !== null}
         focus={column}
         onFocus={(index) => setColumn({ index })}
         onOpen={(packId) => setSheet({ packId })}
