@@ -1,8 +1,9 @@
+import { weaveAhead } from '@/shared/weaving/forecast';
 import { loomOf, type Loom, type PackState } from '@/shared/weaving/loom';
 import { reverseCards, untwistCards } from '@/shared/weaving/marks';
 import { setReverseForMe } from '@/shared/weaving/plan';
 import { motifEffect, type MotifEffect } from '@/shared/weaving/reversalEffect';
-import { resumeSession } from '@/shared/weaving/session';
+import { isPendingReversal } from '@/shared/weaving/stretches';
 import { comingReversals, packOutlook } from '@/shared/weaving/twistAhead';
 import type { ReverseForMe } from '@/shared/weaving/types';
 import type { Reversal } from '@/shared/weaving/weaveTypes';
@@ -44,15 +45,14 @@ export interface TriedPlan {
 
 export function tryPlan(atLoom: AtLoom, state: PackState, chosen: ReverseForMe): TriedPlan {
   const { band, session, ahead } = atLoom;
-  const design = setReverseForMe(band.design, chosen);
-  const { history } = resumeSession(session, { ...band, design }, ahead.limitTurns);
-  const loom = loomOf(design, history);
-  const { plan } = history.stretches[history.stretches.length - 1];
+  const project = { band, session, limitTurns: ahead.limitTurns };
+  const { loom, plan } = weaveAhead(project, setReverseForMe(band.design, chosen));
+  const pending = session.history.marks.filter((mark) => isPendingReversal(mark, ahead.pick));
   return {
     loom,
     reversals: plan ? comingReversals(loom, { ...ahead, lastPick: Infinity }, 2) : [],
-    effect: plan ? planPicturePhrase(plan) : 'The chart is woven as written from this row.',
+    effect: planPicturePhrase(plan),
     twist: plan ? planHeightPhrase(loom, ahead) : outlookOn(loom, state, atLoom),
-    replaces: session.history.marks.length - history.marks.length,
+    replaces: plan ? pending.length : 0,
   };
 }

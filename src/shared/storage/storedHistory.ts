@@ -74,7 +74,7 @@ export function storedHistory(history: WeaveHistory): StoredHistory {
 }
 
 // Far past any band, and small enough that no count of picks or turns can run away.
-const MOST = 10_000_000;
+const MOST = 2_000_000;
 
 const whole = v.pipe(v.number(), v.integer(), v.minValue(-MOST), v.maxValue(MOST));
 const size = v.pipe(whole, v.minValue(0));

@@ -81,13 +81,17 @@ export function hasOlderTurning(history: WeaveHistory, pick: number): boolean {
   );
 }
 
+export function isPendingReversal(mark: Mark, pick: number): boolean {
+  return mark.kind !== 'untwist' && mark.pick > pick;
+}
+
 /** Reversals still to come go with each pack's lead card, unless a plan takes their place. */
 function marksFor({ from, packs, packIdByCard }: Stretch, marks: Mark[], planned: boolean): Mark[] {
   return marks.flatMap((mark) => {
     // Cards that are flipped on this pick stay flipped, whichever pack they go to.
     const done = mark.kind === 'untwist' || mark.pick < (mark.kind === 'flip' ? from + 1 : from);
     if (done) return [mark];
-    if (planned && mark.pick > from) return [];
+    if (planned && isPendingReversal(mark, from)) return [];
     const cardIds = Object.keys(packIdByCard).filter((id) =>
       mark.cardIds.includes(packs[packIdByCard[id]].leadCardId),
     );

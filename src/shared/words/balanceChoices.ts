@@ -11,9 +11,10 @@ import { weaveAhead, type Project, type WeaveAhead } from '../weaving/forecast';
 import { setReverseForMe } from '../weaving/plan';
 import { runningTurns } from '../weaving/turns';
 import type { Pack } from '../weaving/types';
-import { heightOf, pictureOf, tooLong, type Height } from './balanceWords';
+import { heightOf, tooLong, type Height } from './balanceWords';
 import { counted } from './counts';
 import { ALREADY_BALANCED } from './editorTwist';
+import { planPicturePhrase } from './planWords';
 
 // Each choice is tried on a copy, so what it says beforehand is what will happen.
 
@@ -35,7 +36,7 @@ export function planChoice(project: Project): BalanceChoice {
   const { design } = project.band;
   const on = design.reverseForMe !== 'off';
   const weave = weaveAhead(project, on ? design : setReverseForMe(design, 'turning'));
-  const detail = `${on ? 'It is on.' : 'Adds no picks.'} ${pictureOf(weave)}`;
+  const detail = `${on ? 'It is on.' : 'Adds no picks.'} ${planPicturePhrase(weave.plan)}`;
   return { title: 'Reverse for me', detail, height: heightOf(weave), weave };
 }
 

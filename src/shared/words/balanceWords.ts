@@ -26,10 +26,6 @@ export function heightOf({ loom, plan, ahead }: WeaveAhead): Height {
   };
 }
 
-export function pictureOf({ plan }: WeaveAhead): string {
-  return plan ? planPicturePhrase(plan) : 'The chart is woven as written.';
-}
-
 /** Empty unless the band is on the loom. It ends in a space, as it goes before other words. */
 export function startPhrase({ ahead }: WeaveAhead): string {
   return ahead.pick > 1 ? `Starts from pick ${ahead.pick}, where you are on the loom. ` : '';
@@ -62,5 +58,5 @@ export function sideEffects(others: TwistChange[]): string {
 
 /** Where Reverse for me starts, what it does to the picture and how high the twist goes. */
 export function planSummary(weave: WeaveAhead): string {
-  return `${startPhrase(weave)}${pictureOf(weave)} ${heightOf(weave).text}`;
+  return `${startPhrase(weave)}${planPicturePhrase(weave.plan)} ${heightOf(weave).text}`;
 }

@@ -6,9 +6,12 @@ import { highestOnceSettled, highestOnLoom } from '../weaving/twistAhead';
 import type { Plan } from '../weaving/weaveTypes';
 import { turnsPhrase } from './counts';
 
-/** What Reverse for me does to the picture. */
-export function planPicturePhrase({ swing }: Plan): string {
-  return swing ? 'Mirrors the motif at each reversal, and never breaks it.' : 'Colours unchanged.';
+/** What Reverse for me, or switching it off, does to the picture. */
+export function planPicturePhrase(plan: Plan | null): string {
+  if (!plan) return 'The chart is woven as written.';
+  return plan.swing
+    ? 'Mirrors the motif at each reversal, and never breaks it.'
+    : 'Colours unchanged.';
 }
 
 /** How high it lets twist go from here, and where it leaves it in the long run. */
