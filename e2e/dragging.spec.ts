@@ -1,26 +1,8 @@
 import { bandTurning, randomBand } from '../testing/bands';
+import { fingerOn } from '../testing/finger';
 import { expect, test } from './app';
 
 const designOf = async (app) => (await app.stored()).bands[0].design;
-
-async function fingerOn(app, name) {
-  const box = await app.control(name).boundingBox();
-  const devTools = await app.page.context().newCDPSession(app.page);
-  let [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  const send = (type, touchPoints) =>
-    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await send('touchStart', [{ x, y }]);
-  return {
-    hold: () => app.page.waitForTimeout(900),
-    async moveBy(across, down) {
-      for (let step = 0; step < 8; step++) {
-        [x, y] = [x + across / 8, y + down / 8];
-        await send('touchMove', [{ x, y }]);
-      }
-    },
-    lift: () => send('touchEnd', []),
-  };
-}
 
 test('a card is held and dragged by touch, as one undo step', async ({ app }) => {
   await app.edit(bandTurning('F', 'B'));

@@ -1,4 +1,5 @@
 import { contentsOf, databaseOf, readDatabase, replaceDatabase } from './browserDatabase';
+import { scrollToCell, strokeBetween } from './finger';
 import { whole } from './names';
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'img', 'heading', 'textbox'];
@@ -50,6 +51,17 @@ export class Driver {
       if (touch > 0) await new Promise((resolve) => setTimeout(resolve, 60));
       await this.page.touchscreen.tap(x + width / 2, y + height / 2);
     }
+  }
+
+  /** Holds one cell of a grid and drags to another. Either may have to be scrolled to. */
+  async stroke(from, to) {
+    await strokeBetween(this, from, to);
+  }
+
+  /** Touches a cell of a grid, which need not be mounted yet. */
+  async tapCell(name) {
+    await scrollToCell(this, name);
+    await this.control(name).tap();
   }
 
   /** As fast as taps can be sent, with no wait for the screen. */

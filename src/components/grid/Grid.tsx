@@ -8,6 +8,7 @@ import { useScrollWindow, type Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
 import { Handle } from './Handle';
 import { itemShownAt, useDragToReorder } from './useDragToReorder';
+import { useStroke, withHeld, type StrokeHandlers } from './useStroke';
 
 interface Axis {
   count: number;
@@ -32,6 +33,8 @@ interface Props {
   renderLabel: (index: number) => ReactNode;
   renderCell: (row: number, column: number) => ReactNode;
   below?: ReactNode;
+  /** Lets a hold and a drag paint the cells. */
+  strokes?: StrokeHandlers;
 }
 
 /** Scrolls both ways with its labels pinned, and mounts only the cells near the view. */
@@ -58,9 +61,13 @@ export function Grid(props: Props): ReactElement {
   const onMove = useStableCallback((from: number, to: number) => {
     if (to >= 0 && to < strip.count) handles.onMove(from, to);
   });
-  const { gesture, drag, endedInDrag } = useDragToReorder(strip, horizontal, onMove);
-  const onSelect = useStableCallback((index: number) => {
-    if (!endedInDrag()) handles.onSelect(index);
+  const { gesture, drag } = useDragToReorder(strip, horizontal, onMove);
+  const onSelect = useStableCallback(handles.onSelect);
+  const { gesture: painting, stroke } = useStroke({
+    rows: down,
+    columns: across,
+    onChange: props.strokes?.onChange,
+    onCommit: (ended) => props.strokes?.onCommit(ended),
   });
 
   // The header follows the body on the UI thread, so the two never drift apart.
@@ -77,25 +84,22 @@ export function Grid(props: Props): ReactElement {
   });
 
   // The handle under the finger stays mounted however far the drag scrolls, or the touch is lost.
-  const places = [...new Set([...strip.mounted, drag?.from ?? strip.mounted[0]])];
-  const numbers = places
-    .sort((a, b) => a - b)
-    .map((place) => {
-      const index = itemShownAt(place, drag);
-      return (
-        <Handle
-          key={strip.keyOf(place)}
-          noun={handles.noun}
-          index={index}
-          place={place}
-          horizontal={horizontal}
-          selected={index === (drag?.from ?? handles.selected)}
-          added={index >= (handles.addedFrom ?? Infinity)}
-          onSelect={onSelect}
-          onMove={onMove}
-        />
-      );
-    });
+  const numbers = withHeld(strip.mounted, drag?.from).map((place) => {
+    const index = itemShownAt(place, drag);
+    return (
+      <Handle
+        key={strip.keyOf(place)}
+        noun={handles.noun}
+        index={index}
+        place={place}
+        horizontal={horizontal}
+        selected={index === (drag?.from ?? handles.selected)}
+        added={index >= (handles.addedFrom ?? Infinity)}
+        onSelect={onSelect}
+        onMove={onMove}
+      />
+    );
+  });
   const labels = (horizontal ? down : across).mounted.map((index) => (
     <Fragment key={index}>{renderLabel(index)}</Fragment>
   ));
@@ -118,6 +122,36 @@ export function Grid(props: Props): ReactElement {
     <GestureDetector gesture={gesture}>{heads}</GestureDetector>
   );
 
+  // A held column that has scrolled away waits just outside the view.
+  const cellColumns = withHeld(across.mounted, stroke?.from.column);
+  const cellsLeft = cellColumns[0] < across.mounted[0] ? left - columns.size : left;
+  const cells = (
+    <View collapsable={false} style={bodySize}>
+      {withHeld(down.mounted, stroke?.from.row).map((row) => (
+        <View key={down.keyOf(row)} style={[styles.line, { top: row * TARGET, left: cellsLeft }]}>
+          {cellColumns.map((column) => (
+            <Fragment key={across.keyOf(column)}>
+              {horizontal
+                ? renderCell(row, itemShownAt(column, drag))
+                : renderCell(itemShownAt(row, drag), column)}
+            </Fragment>
+          ))}
+        </View>
+      ))}
+      {drag && (
+        <View
+          style={[
+            styles.lifted,
+            bodySize,
+            horizontal
+              ? { left: drag.to * TARGET, width: TARGET }
+              : { top: drag.to * TARGET, height: TARGET },
+          ]}
+        />
+      )}
+    </View>
+  );
+
   return (
     <View style={[layout.fill, { width }]}>
       {horizontal ? draggable(columnHeads) : columnHeads}
@@ -125,7 +159,7 @@ export function Grid(props: Props): ReactElement {
         ref={downScroller}
         onLayout={onLayout}
         {...down.scrollProps}
-        scrollEnabled={!drag}
+        scrollEnabled={!drag && !stroke}
       >
         <View style={styles.body}>
           {horizontal ? rowHeads : draggable(rowHeads)}
@@ -134,31 +168,15 @@ export function Grid(props: Props): ReactElement {
             horizontal
             {...across.scrollProps}
             onScroll={header.onScroll}
+            scrollEnabled={!stroke}
           >
-            <View style={bodySize}>
-              {down.mounted.map((row) => (
-                <View key={down.keyOf(row)} style={[styles.line, { top: row * TARGET, left }]}>
-                  {across.mounted.map((column) => (
-                    <Fragment key={across.keyOf(column)}>
-                      {horizontal
-                        ? renderCell(row, itemShownAt(column, drag))
-                        : renderCell(itemShownAt(row, drag), column)}
-                    </Fragment>
-                  ))}
-                </View>
-              ))}
-              {drag && (
-                <View
-                  style={[
-                    styles.lifted,
-                    bodySize,
-                    horizontal
-                      ? { left: drag.to * TARGET, width: TARGET }
-                      : { top: drag.to * TARGET, height: TARGET },
-                  ]}
-                />
-              )}
-            </View>
+            {props.strokes ? (
+              <GestureDetector gesture={painting} touchAction="manipulation">
+                {cells}
+              </GestureDetector>
+            ) : (
+              cells
+            )}
           </Animated.ScrollView>
         </View>
         {below}
