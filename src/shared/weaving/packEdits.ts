@@ -1,6 +1,6 @@
-import { unusedPackColour } from './colours';
 import { LIMITS, Refusal } from './limits';
 import { patched } from './lists';
+import { newPack, packNamed } from './newPack';
 import { cardNumbersOf, packById } from './turns';
 import type { Design } from './types';
 
@@ -16,10 +16,6 @@ export function assignCard(design: Design, cardIndex: number, packId: string): D
   return withoutEmptyPacks({ ...design, cards });
 }
 
-function packNamed(design: Design, name: string): string | undefined {
-  return design.packs.find((pack) => pack.name.toLowerCase() === name.toLowerCase())?.id;
-}
-
 /** The new pack takes one card and that card's turning, so the picture stays as it is. */
 export function addPack(design: Design, cardIndex: number, id: string): Design {
   if (design.packs.length >= LIMITS.packs.max) {
@@ -31,16 +27,13 @@ export function addPack(design: Design, cardIndex: number, id: string): Design {
       `Card ${cardIndex + 1} already has ${source.name} to itself. Start from another card’s pack chip.`,
     );
   }
-  let number = 1;
-  while (packNamed(design, `Pack ${number}`)) number++;
-  const displayHex = unusedPackColour(design.packs.map((pack) => pack.displayHex));
-  const pack = { id, name: `Pack ${number}`, displayHex, onSwivels: false, turns: source.turns };
+  const pack = newPack(design.packs, id, { turns: source.turns, onSwivels: false });
   return assignCard({ ...design, packs: [...design.packs, pack] }, cardIndex, id);
 }
 
 export function renamePack(design: Design, packId: string, name: string): Design {
   if (packById(design, packId).name === name) return design;
-  if ((packNamed(design, name) ?? packId) !== packId) {
+  if ((packNamed(design.packs, name)?.id ?? packId) !== packId) {
     throw new Refusal('Another pack has this name.');
   }
   return { ...design, packs: patched(design.packs, packId, { name }) };
