@@ -22,7 +22,14 @@ const TOURS = {
     ['Cancel', 'Weave'],
     ['Settings'],
   ],
-  threading: [['Test'], ['Card 1 pack'], ['Done', 'Edit colour'], ['Cancel', 'Card set-up']],
+  threading: [
+    ['Test'],
+    ['Card 1 pack'],
+    ['Done', 'Edit colour'],
+    ['Cancel', 'Tools'],
+    ['Card set-up'],
+    ['Done', 'Tools', 'Thread the cards'],
+  ],
   turning: [['Test', 'Turning'], ['Reverse Pack 1'], ['Balance'], ['Balance all packs instead']],
   preview: [['Test', 'Preview'], ['Share'], [/^(Done|Cancel)$/, 'Warp slip']],
   loom: [

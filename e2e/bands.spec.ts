@@ -9,7 +9,7 @@ test('bands are listed with their facts, the last edited first', async ({ app })
   await app.openWith({ bands: [older, band] });
   const rows = app.control(/, Edited /);
   await expect(rows.first()).toHaveAccessibleName('Test, 2 cards · 3 picks, Edited 4 Mar 2020');
-  await app.tap('Older', 'Add card', 'Go back');
+  await app.tap('Older', 'Tools', 'Add card', 'Done', 'Go back');
   await expect(rows.first()).toHaveAccessibleName(/^Older, 3 cards/);
 });
 
@@ -31,7 +31,15 @@ test('a rename is stored as typed and is no change to the pattern', async ({ app
 
 test('a duplicate has no weave and is edited apart from its original', async ({ app }) => {
   await app.openWith({ bands: [band], sessions: [weaveAt(band)] });
-  await app.tap('Options for Test', 'Duplicate', 'Test copy', 'Add card', 'Go back');
+  await app.tap(
+    'Options for Test',
+    'Duplicate',
+    'Test copy',
+    'Tools',
+    'Add card',
+    'Done',
+    'Go back',
+  );
   await expect(app.control(/^Test copy, 3 cards/)).toBeVisible();
   await expect(app.control(/^Test, 2 cards/)).toBeVisible();
   await app.tap('Weave');

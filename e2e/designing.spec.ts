@@ -109,7 +109,7 @@ test('picks are inserted, moved and deleted, each as one undo step', async ({ ap
 
 test('cards are added, removed and swapped, and a pack is renamed', async ({ app }) => {
   await app.edit(bandTurning('F', 'B'));
-  await app.tap('Select card 2', 'Add card');
+  await app.tap('Select card 2', 'Tools', 'Add card', 'Done');
   await expect(app.control('Card 3 slant, Z')).toBeVisible();
   await app.tap('Swap B and D');
   await expect(app.control('Card 1 hole B, colour 4')).toBeVisible();
@@ -118,8 +118,9 @@ test('cards are added, removed and swapped, and a pack is renamed', async ({ app
   await app.tap('Save');
   await expect(app.text('Another pack has this name.')).toBeVisible();
   await app.field('Pack name').fill(' Border ');
-  await app.tap('Save', 'Done', 'Select card 5', 'Delete card 5', 'Delete card 4');
+  await app.tap('Save', 'Done', 'Select card 5', 'Tools', 'Delete card 5', 'Delete card 4');
   await expect(app.text('Pack 2 had no cards left, so it was removed.')).toBeVisible();
+  await app.tap('Done');
   await expect(app.control(/^Card \d pack, Border$/)).toHaveCount(3);
 });
 
@@ -145,8 +146,8 @@ test('a colour is added, edited and removed, unless it is in use', async ({ app 
 test('each limit stops with a reason', async ({ app }) => {
   await app.edit(randomBand(1, LARGEST));
   const steps = [
-    [['Add card'], 'at most 80 cards'],
-    [['Add colour'], 'at most 12 colours'],
+    [['Tools', 'Add card'], 'at most 80 cards'],
+    [['Done', 'Add colour'], 'at most 12 colours'],
     [['Card 1 pack', 'New pack'], 'at most 30 packs'],
     [['Done', 'Turning', 'Add pick'], 'at most 400 picks'],
   ];

@@ -10,6 +10,14 @@ test('the screen stays on only while the loom is in front', async () => {
   expect(phone.keepAwake.screenStaysOn).toBe(false);
 });
 
+test('the screen stays on while the cards are threaded', async () => {
+  await atLoom(2);
+  await phone.tap('Go back', 'Bands', 'Test', 'Tools', 'Thread the cards', 'Next');
+  expect(phone.keepAwake.screenStaysOn).toBe(true);
+  await phone.tap('Go back');
+  expect(phone.keepAwake.screenStaysOn).toBe(false);
+});
+
 test('the screen follows focus through a stack in which two screens keep it on', async () => {
   await phone.launch();
   await phone.destroyActivity();

@@ -18,6 +18,7 @@ export function randomEdit(design, random) {
   const edits = [
     () => cardEdits.paintHole(design, card(), random(4), design.palette[random(2)].id),
     () => cardEdits.flipSlant(design, card()),
+    () => cardEdits.mirrorCards(design),
     () => cardEdits.swapBAndD(design),
     () => cardEdits.addCardAfter(design, card(), id()),
     () => cardEdits.removeCard(design, card()),

@@ -19,6 +19,7 @@ import type { StackRoutes, TabRoutes } from './navigation';
 import { ScreenToast } from './Notices';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { useAppDispatch } from './storeHooks';
+import { ThreadCardsScreen } from './warp/ThreadCardsScreen';
 import { WarpSlipScreen } from './warp/WarpSlipScreen';
 import { LoomScreen } from './weave/LoomScreen';
 import { WeavesScreen } from './weave/WeavesScreen';
@@ -100,6 +101,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="WarpSlip" component={WarpSlipScreen} />
+        <Stack.Screen name="ThreadCards" component={ThreadCardsScreen} />
         <Stack.Screen name="Loom" component={LoomScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -10,6 +10,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Editor: { bandId: string };
   WarpSlip: { bandId: string };
+  ThreadCards: { bandId: string };
   Loom: { bandId: string };
 };
 

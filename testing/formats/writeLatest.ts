@@ -44,7 +44,10 @@ const WEAVES = {
   },
   unweaving(id) {
     const band = named(id, 'FFFF');
-    return [band, { ...unweavePick(weaveAt(band, 7)), view: 'card' }];
+    return [
+      { ...band, threadedCards: 1 },
+      { ...unweavePick(weaveAt(band, 7)), view: 'card' },
+    ];
   },
 };
 

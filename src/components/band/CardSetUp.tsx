@@ -1,20 +1,32 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
-import { CARD_SET_UP, CARD_SET_UP_NOTES } from '@/shared/drawing/cardSetUp';
+import { CARD_SET_UP, CARD_SET_UP_NOTES, SLANT_VIEWS } from '@/shared/drawing/cardSetUp';
 import { colours, fonts } from '@/shared/theme/tokens';
+import type { Slant } from '@/shared/weaving/types';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-export function CardSetUpDiagram({ height }: { height: number }): ReactElement {
+interface Props {
+  height: number;
+  /** Shows this slant alone. */
+  slant?: Slant;
+}
+
+export function CardSetUpDiagram({ height, slant }: Props): ReactElement {
   const { shapes, labels } = CARD_SET_UP;
+  const view = slant ? SLANT_VIEWS[slant] : { x: 0, y: 0, ...CARD_SET_UP };
   return (
-    <View role="img" accessible aria-label="Card set-up diagram">
+    <View
+      role="img"
+      accessible
+      aria-label={slant ? `Slant ${slant}, from above` : 'Card set-up diagram'}
+    >
       <Svg
         aria-hidden
-        width="100%"
+        width={slant ? (height * view.width) / view.height : '100%'}
         height={height}
-        viewBox={`0 0 ${CARD_SET_UP.width} ${CARD_SET_UP.height}`}
+        viewBox={`${view.x} ${view.y} ${view.width} ${view.height}`}
       >
         {shapes.map(({ path, fill = 'none', ...stroke }) => (
           <Path key={path} d={path} fill={fill} strokeLinecap="round" {...stroke} />

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/theme/tokens';
 import { clamp } from '@/shared/weaving/lists';
 import type { Cloth } from '@/shared/weaving/stitches';
-import { layout } from '../ui/layout';
+import { layout, useHeight, useScreen } from '../ui/layout';
 import { cellFilling, rowHeightOf, Strip } from './Strip';
 import { Tick } from './Tick';
 
 const PICKS_WANTED = 14;
+const HEIGHT = { least: 32, most: 168 };
 
 interface Props {
   cloth: Cloth;
@@ -36,3 +37,20 @@ export function LiveBand({ cloth, width, height, pick }: Props): ReactElement {
     </View>
   );
 }
+
+/** Takes the height that its neighbours leave, and gives way when that is too little to draw in. */
+export function LiveBandInSpareRoom({ cloth }: { cloth: Cloth }): ReactElement {
+  const { width } = useScreen();
+  const [room, onLayout] = useHeight(0);
+  return (
+    <View onLayout={onLayout} style={styles.room}>
+      {room >= HEIGHT.least && (
+        <LiveBand cloth={cloth} width={width} height={Math.min(room, HEIGHT.most)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { inkOn } from '@/shared/drawing/shades';
 import { colours, radius, space } from '@/shared/theme/tokens';
+import { yarnInHole } from '@/shared/weaving/colours';
 import type { CardStanding } from '@/shared/weaving/loom';
 import { HOLES } from '@/shared/weaving/stitches';
 import type { Colour } from '@/shared/weaving/types';
@@ -24,13 +25,12 @@ interface CardProps {
 function CardOnTop({ standing, cardNumber, palette }: CardProps): ReactElement {
   const { card, slant, flipped } = standing;
   const tops = (['far', 'near'] as const).map((side) => {
-    const colourIndex = palette.findIndex(({ id }) => id === card.holes[standing[side]]);
-    const colour = palette[colourIndex];
+    const { colour, number } = yarnInHole(palette, card, standing[side]);
     const letter = HOLES[standing[side]];
     return {
       letter,
       hex: colour.hex,
-      name: `${letter} ${side}, ${colourName(colour, colourIndex + 1)}`,
+      name: `${letter} ${side}, ${colourName(colour, number)}`,
     };
   });
   const name = [`Card ${cardNumber} now`, ...tops.map((top) => top.name), `slant ${slant}`];

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { YARN_PRESETS } from '@/shared/weaving/colours';
-import { layout } from '../ui/layout';
 import { Swatch } from './Swatch';
 
 interface Props {
@@ -11,16 +10,17 @@ interface Props {
 
 export function YarnPresets({ selected, onSelect }: Props): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Presets" style={layout.wrap}>
+    <View role="radiogroup" aria-label="Presets" style={styles.presets}>
       {YARN_PRESETS.map(({ hex, name }) => (
-        <Swatch
-          key={hex}
-          hex={hex}
-          name={name}
-          selected={hex === selected}
-          onPress={() => onSelect(hex)}
-        />
+        <View key={hex} style={styles.preset}>
+          <Swatch hex={hex} name={name} selected={hex === selected} onPress={() => onSelect(hex)} />
+        </View>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap' },
+  preset: { width: '20%', alignItems: 'center' },
+});

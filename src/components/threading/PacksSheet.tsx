@@ -10,6 +10,7 @@ import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useStableCallback } from '../ui/useStableCallback';
 import { PackTag } from './PackTag';
 
@@ -46,6 +47,8 @@ interface Props {
   /** The card whose chip opened the sheet. */
   card: number;
   selected: Pack;
+  /** The index of a card that was just tapped, but was in the selected pack before. */
+  alreadyIn?: number;
   onSelect: (pack: Pack) => void;
   onNew: () => void;
   onRename: (pack: Pack) => void;
@@ -54,13 +57,17 @@ interface Props {
 }
 
 export function PacksSheet(props: Props): ReactElement {
-  const { design, card, selected, onSelect, onNew, onRename, onDelete } = props;
+  const { design, card, selected, alreadyIn, onSelect, onNew, onRename, onDelete } = props;
   const onAssign = useStableCallback(props.onAssign);
   const list = useRef<ScrollViewInstance>(null);
   const labels = packLabels(design.packs);
   const index = design.packs.indexOf(selected);
   const showSelected = (): void =>
     list.current?.scrollTo({ y: Math.max(0, index - 1) * ROW_HEIGHT, animated: false });
+
+  const already =
+    alreadyIn === undefined ? null : `Card ${alreadyIn + 1} is in. Tap again to take it out.`;
+  useAnnouncement(already);
 
   return (
     <Sheet title="Packs">
@@ -98,7 +105,12 @@ export function PacksSheet(props: Props): ReactElement {
           Starts with card {card + 1}.
         </Text>
       </View>
-      <Text preset="label">Tap the cards that turn with {selected.name}</Text>
+      <View>
+        <Text preset="label">Tap the cards that turn with {selected.name}</Text>
+        <Text preset="caption" colour={colours.quiet}>
+          {already ?? 'A second tap takes a card back out.'}
+        </Text>
+      </View>
       <View style={layout.wrap}>
         {design.cards.map(({ id, packId }, at) => {
           const packIndex = design.packs.findIndex((pack) => pack.id === packId);

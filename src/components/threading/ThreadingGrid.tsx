@@ -1,12 +1,16 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { inkOn } from '@/shared/drawing/shades';
 import { colours, TARGET } from '@/shared/theme/tokens';
+import { flipSlant, paintHole, paintHoles } from '@/shared/weaving/cardEdits';
+import { runBetween } from '@/shared/weaving/cardTurns';
+import { yarnInHole } from '@/shared/weaving/colours';
 import { HOLES } from '@/shared/weaving/stitches';
 import type { Design, Slant } from '@/shared/weaving/types';
 import { packLabels } from '@/shared/words/packLabels';
 import { Grid } from '../grid/Grid';
+import type { Stroke } from '../grid/useStroke';
 import { layout, useScreen } from '../ui/layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -16,6 +20,9 @@ import { PackTag } from './PackTag';
 
 const ROWS = [...HOLES, 'Slant', 'Pack'];
 const SLANT_ROW = HOLES.length;
+
+/** With the row of card numbers. */
+export const THREADING_GRID_HEIGHT = (ROWS.length + 1) * TARGET;
 
 interface CellProps {
   card: number;
@@ -82,29 +89,51 @@ const PackCell = memo(function PackCell(props: PackCellProps) {
   );
 });
 
+/** A stroke keeps to the kind of cell that it began on. */
+function stroked(design: Design, { from, to }: Stroke, colourId: string): Design {
+  if (from.row > SLANT_ROW) return design;
+  if (from.row === SLANT_ROW) return flipSlant(design, from.column, to.column);
+  return paintHoles(
+    design,
+    runBetween(from.column, to.column),
+    runBetween(from.row, to.row),
+    colourId,
+  );
+}
+
 interface Props {
   design: Design;
+  /** The colour that a tap or a stroke paints. */
+  colourId: string;
   selected: Focus;
-  onSelect: (card: number) => void;
+  onSelect: (cardIndex: number) => void;
   onMove: (from: number, to: number) => void;
-  onHole: (card: number, hole: number) => void;
-  onSlant: (card: number) => void;
-  onPack: (card: number) => void;
-  below: ReactNode;
+  onEdit: (edit: (design: Design) => Design) => void;
+  onPack: () => void;
 }
 
 export function ThreadingGrid(props: Props): ReactElement {
-  const { design, selected, onSelect, onMove, onHole, onSlant, onPack, below } = props;
+  const { colourId, selected, onSelect, onMove, onEdit, onPack } = props;
+  // Shown under the finger, and no edit until it lifts.
+  const [stroke, setStroke] = useState<Stroke | null>(null);
+  const design = stroke ? stroked(props.design, stroke, colourId) : props.design;
+
   const onPress = useStableCallback((card: number, row: number) => {
     onSelect(card);
-    if (row < SLANT_ROW) onHole(card, row);
-    else if (row === SLANT_ROW) onSlant(card);
-    else onPack(card);
+    if (row < SLANT_ROW) onEdit((old) => paintHole(old, card, row, colourId));
+    else if (row === SLANT_ROW) onEdit((old) => flipSlant(old, card));
+    else onPack();
   });
+  const onCommit = (ended: Stroke): void => {
+    const { from, to } = ended;
+    // A slow tap is still a tap.
+    if (from.row === to.row && from.column === to.column) onPress(from.column, from.row);
+    else onEdit((old) => stroked(old, ended, colourId));
+  };
 
   const labels = packLabels(design.packs);
   const renderCell = (row: number, card: number): ReactElement => {
-    const { holes, slant, packId } = design.cards[card];
+    const { slant, packId } = design.cards[card];
     const cell = { card, row, onPress };
     if (row === SLANT_ROW) return <SlantCell {...cell} slant={slant} />;
     if (row > SLANT_ROW) {
@@ -112,8 +141,8 @@ export function ThreadingGrid(props: Props): ReactElement {
       const { name, displayHex } = design.packs[packIndex];
       return <PackCell {...cell} name={name} label={labels[packIndex]} hex={displayHex} />;
     }
-    const index = design.palette.findIndex(({ id }) => id === holes[row]);
-    return <HoleCell {...cell} hex={design.palette[index].hex} number={index + 1} />;
+    const { colour, number } = yarnInHole(design.palette, design.cards[card], row);
+    return <HoleCell {...cell} hex={colour.hex} number={number} />;
   };
 
   return (
@@ -131,7 +160,7 @@ export function ThreadingGrid(props: Props): ReactElement {
         </View>
       )}
       renderCell={renderCell}
-      below={below}
+      strokes={{ onChange: setStroke, onCommit }}
     />
   );
 }

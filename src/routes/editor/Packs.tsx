@@ -5,7 +5,14 @@ import { readName } from '@/shared/input/names';
 import { editCards, editDesign, removeFromDesign } from '@/shared/store/editActions';
 import { newId } from '@/shared/store/ids';
 import { LIMITS } from '@/shared/weaving/limits';
-import { addPack, assignCard, deletePack, renamePack } from '@/shared/weaving/packEdits';
+import {
+  addPack,
+  assignCard,
+  deletePack,
+  renamePack,
+  takeCardOut,
+  type FormerPack,
+} from '@/shared/weaving/packEdits';
 import { packById } from '@/shared/weaving/turns';
 import type { Band, Pack } from '@/shared/weaving/types';
 import { useAppDispatch } from '../storeHooks';
@@ -17,6 +24,29 @@ export function Packs({ band: { id, design }, card }: { band: Band; card: number
   const [renaming, setRenaming] = useState<Pack | null>(null);
   const selected =
     design.packs.find((pack) => pack.id === selectedId) ?? packById(design, ownPackId);
+
+  // The cards tapped since a pack was selected, by id, each with the pack that it left.
+  const [tapped, setTapped] = useState<Record<string, FormerPack | undefined>>({});
+  const [alreadyIn, setAlreadyIn] = useState<number>();
+
+  const select = (packId: string): void => {
+    setSelectedId(packId);
+    setTapped({});
+    setAlreadyIn(undefined);
+  };
+  const tapCard = (cardIndex: number): void => {
+    const { id: cardId, packId } = design.cards[cardIndex];
+    const isIn = packId === selected.id;
+    setAlreadyIn(isIn && !(cardId in tapped) ? cardIndex : undefined);
+    if (isIn && cardId in tapped) {
+      dispatch(editCards(id, (old) => takeCardOut(old, cardIndex, tapped[cardId])));
+      return;
+    }
+    const packIndex = design.packs.findIndex((pack) => pack.id === packId);
+    const former = isIn ? undefined : { pack: design.packs[packIndex], packIndex };
+    setTapped({ ...tapped, [cardId]: former });
+    dispatch(editCards(id, (old) => assignCard(old, cardIndex, selected.id)));
+  };
 
   if (renaming) {
     return (
@@ -39,16 +69,18 @@ export function Packs({ band: { id, design }, card }: { band: Band; card: number
       design={design}
       card={card}
       selected={selected}
-      onSelect={(pack) => setSelectedId(pack.id)}
+      alreadyIn={alreadyIn}
+      onSelect={(pack) => select(pack.id)}
       onNew={() => {
         const packId = newId();
-        if (dispatch(editDesign(id, (old) => addPack(old, card, packId)))) setSelectedId(packId);
+        if (dispatch(editDesign(id, (old) => addPack(old, card, packId)))) select(packId);
       }}
       onRename={setRenaming}
-      onDelete={(pack) =>
-        dispatch(removeFromDesign(id, (old) => deletePack(old, pack.id), `Deleted ${pack.name}.`))
-      }
-      onAssign={(at) => dispatch(editCards(id, (old) => assignCard(old, at, selected.id)))}
+      onDelete={(pack) => {
+        setTapped({});
+        dispatch(removeFromDesign(id, (old) => deletePack(old, pack.id), `Deleted ${pack.name}.`));
+      }}
+      onAssign={tapCard}
     />
   );
 }

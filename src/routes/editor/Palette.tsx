@@ -4,7 +4,7 @@ import { PaletteBar } from '@/components/palette/PaletteBar';
 import { Overlay } from '@/components/ui/Overlay';
 import { editDesign, removeFromDesign } from '@/shared/store/editActions';
 import { newId } from '@/shared/store/ids';
-import { unusedYarn } from '@/shared/weaving/colours';
+import { presetName, unusedYarn } from '@/shared/weaving/colours';
 import { putColour, removeColour, withRoomForColour } from '@/shared/weaving/paletteEdits';
 import type { Band, Colour } from '@/shared/weaving/types';
 import { useAppDispatch } from '../storeHooks';
@@ -23,7 +23,8 @@ export function Palette({ band, selected, onSelect }: Props): ReactElement {
 
   const add = (): void => {
     if (!dispatch(editDesign(band.id, withRoomForColour))) return;
-    setEditing({ id: newId(), hex: unusedYarn(palette.map(({ hex }) => hex)), label: '' });
+    const hex = unusedYarn(palette.map((colour) => colour.hex));
+    setEditing({ id: newId(), hex, label: presetName(hex) });
   };
   const save = (colour: Colour): void => {
     if (dispatch(editDesign(band.id, (old) => putColour(old, colour)))) setEditing(null);

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSetUpSheet } from '@/components/band/CardSetUp';
-import { LiveBand } from '@/components/band/LiveBand';
-import { OrderBar } from '@/components/grid/OrderBar';
-import { ThreadingGrid } from '@/components/threading/ThreadingGrid';
-import { Button } from '@/components/ui/Button';
-import { layout, useScreen } from '@/components/ui/layout';
+import { LiveBandInSpareRoom } from '@/components/band/LiveBand';
+import { THREADING_GRID_HEIGHT, ThreadingGrid } from '@/components/threading/ThreadingGrid';
+import { ToolBar } from '@/components/threading/ToolBar';
+import { ToolsSheet } from '@/components/threading/ToolsSheet';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import type { Focus } from '@/components/ui/useScrollWindow';
@@ -14,15 +13,17 @@ import { newId } from '@/shared/store/ids';
 import { colours, space } from '@/shared/theme/tokens';
 import {
   addCardAfter,
-  flipSlant,
+  alternateSlants,
+  fillCard,
+  mirrorCards,
   moveCard,
-  paintHole,
   removeCard,
   swapBAndD,
 } from '@/shared/weaving/cardEdits';
-import { clamp } from '@/shared/weaving/lists';
 import { clothOf } from '@/shared/weaving/stitches';
 import type { Band } from '@/shared/weaving/types';
+import { mirroredPhrase, SWAP_HINT } from '@/shared/words/threadingWords';
+import { useStack } from '../navigation';
 import { useAppDispatch } from '../storeHooks';
 import { Packs } from './Packs';
 import { Palette } from './Palette';
@@ -38,62 +39,74 @@ interface Props {
 export function ThreadingView({ band, card, colourId, onCard, onColour }: Props): ReactElement {
   const { design } = band;
   const dispatch = useAppDispatch();
-  const { width, height } = useScreen();
-  const [sheet, setSheet] = useState<'packs' | 'setUp' | null>(null);
+  const stack = useStack();
+  const [sheet, setSheet] = useState<'packs' | 'tools' | 'setUp' | null>(null);
   const colour = design.palette.find(({ id }) => id === colourId) ?? design.palette[0];
+  const colourNumber = design.palette.indexOf(colour) + 1;
+  const cardNumber = card.index + 1;
 
   const edit = (change: Edit, thenSelect?: number): void => {
     const done = dispatch(editCards(band.id, change));
     if (done && thenSelect !== undefined) onCard({ index: thenSelect });
   };
+  const overwrite = (change: Edit, done: string): void =>
+    void dispatch(editCards(band.id, change, done));
   const move = (from: number, to: number): void => edit((old) => moveCard(old, from, to), to);
-
-  const tools = (
-    <>
-      <OrderBar
-        noun="card"
-        selected={card.index}
-        count={design.cards.length}
-        onDelete={() => edit((old) => removeCard(old, card.index))}
-        onMove={move}
-      >
-        <Button
-          icon="plus"
-          title="Add card"
-          onPress={() => edit((old) => addCardAfter(old, card.index, newId()), card.index + 1)}
-        />
-      </OrderBar>
-      <View style={styles.tools}>
-        <View style={layout.row}>
-          <Button title="Card set-up" onPress={() => setSheet('setUp')} style={layout.fill} />
-          <Button title="Swap B and D" onPress={() => edit(swapBAndD)} style={layout.fill} />
-        </View>
-        <Text preset="caption" colour={colours.quiet}>
-          Swap B and D once after copying a chart from Tablet Weaving Draft Designer or Twisted
-          Threads. Tap a card’s pack to group the cards that turn together. Hold its number to drag
-          it.
-        </Text>
-      </View>
-    </>
-  );
 
   return (
     <>
-      <LiveBand cloth={clothOf(design)} width={width} height={clamp(height - 680, 72, 168)} />
-      <ThreadingGrid
-        design={design}
-        selected={card}
-        onSelect={(index) => onCard({ index })}
-        onMove={move}
-        onHole={(at, hole) => edit((old) => paintHole(old, at, hole, colour.id))}
-        onSlant={(at) => edit((old) => flipSlant(old, at))}
-        onPack={() => setSheet('packs')}
-        below={tools}
+      <LiveBandInSpareRoom cloth={clothOf(design)} />
+      <View style={styles.grid}>
+        <ThreadingGrid
+          design={design}
+          colourId={colour.id}
+          selected={card}
+          onSelect={(index) => onCard({ index })}
+          onMove={move}
+          onEdit={edit}
+          onPack={() => setSheet('packs')}
+        />
+      </View>
+      <Text preset="small" colour={colours.quiet} style={styles.hint}>
+        A pack is a group of cards that turn together.{'\n'}Hold and drag to paint many holes or
+        slants.
+      </Text>
+      <ToolBar
+        onMirror={() => overwrite(mirrorCards, mirroredPhrase(design.cards.length))}
+        onSwap={() => overwrite(swapBAndD, `Swapped B and D. ${SWAP_HINT}`)}
+        onTools={() => setSheet('tools')}
       />
       <Palette band={band} selected={colour} onSelect={onColour} />
       {sheet && (
         <Overlay onClose={() => setSheet(null)}>
-          {sheet === 'packs' ? <Packs band={band} card={card.index} /> : <CardSetUpSheet />}
+          {sheet === 'packs' && <Packs band={band} card={card.index} />}
+          {sheet === 'setUp' && <CardSetUpSheet />}
+          {sheet === 'tools' && (
+            <ToolsSheet
+              design={design}
+              cardIndex={card.index}
+              colourNumber={colourNumber}
+              onAdd={(step) =>
+                edit((old) => addCardAfter(old, card.index, newId(), step), card.index + 1)
+              }
+              onMove={move}
+              onDelete={() =>
+                overwrite((old) => removeCard(old, card.index), `Deleted card ${cardNumber}.`)
+              }
+              onFill={() =>
+                overwrite(
+                  (old) => fillCard(old, card.index, colour.id),
+                  `Filled card ${cardNumber} with colour ${colourNumber}.`,
+                )
+              }
+              onAlternate={() => overwrite(alternateSlants, 'The slants now alternate.')}
+              onSetUp={() => setSheet('setUp')}
+              onThread={() => {
+                setSheet(null);
+                stack.navigate('ThreadCards', { bandId: band.id });
+              }}
+            />
+          )}
         </Overlay>
       )}
     </>
@@ -101,5 +114,6 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
 }
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: space.m, paddingVertical: space.xs, gap: space.xs },
+  grid: { height: THREADING_GRID_HEIGHT, flexShrink: 1 },
+  hint: { paddingHorizontal: space.m, paddingBottom: space.s },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { SavedField } from '@/components/ui/SavedField';
 import { FormScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -53,6 +54,11 @@ export function WarpSlipScreen({ route, navigation }: ScreenProps<'WarpSlip'>): 
           Enter a length to see the yarn to cut. Until then the weave is open-ended.
         </Text>
       )}
+      <Button
+        icon="card"
+        title="Thread the cards"
+        onPress={() => navigation.navigate('ThreadCards', route.params)}
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { colours } from '../theme/tokens';
+import type { Slant } from '../weaving/types';
 
 export interface Diagram {
   width: number;
@@ -64,4 +65,10 @@ export const CARD_SET_UP: Diagram = {
     label('you', 248, 104),
     label('From above', 248, 121),
   ],
+};
+
+/** The part of the diagram that shows one slant from above. */
+export const SLANT_VIEWS: Record<Slant, { x: number; y: number; width: number; height: number }> = {
+  S: { x: 194, y: 2, width: 72, height: 108 },
+  Z: { x: 230, y: 2, width: 72, height: 108 },
 };

@@ -1,4 +1,5 @@
 import { colours } from '../theme/tokens';
+import { clamp } from '../weaving/lists';
 
 export function channelsOf(hex: string): number[] {
   return [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
@@ -12,9 +13,26 @@ function luminance(hex: string): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function mixed(hex: string, towards: number, share: number): string {
-  const channels = channelsOf(hex).map((channel) => channel + (towards - channel) * share);
+function hexOf(channels: number[]): string {
   return `#${channels.map((level) => Math.round(level).toString(16).padStart(2, '0')).join('')}`;
+}
+
+function mixed(hex: string, towards: number, share: number): string {
+  return hexOf(channelsOf(hex).map((channel) => channel + (towards - channel) * share));
+}
+
+/** What each step adds to red, green and blue. Between them they reach any shade. */
+export const SHADE_STEPS = {
+  Darker: [-12, -12, -12],
+  Lighter: [12, 12, 12],
+  Redder: [12, -6, -6],
+  Yellower: [6, 6, -12],
+  Greener: [-6, 12, -6],
+  Bluer: [-6, -6, 12],
+};
+
+export function steppedShade(hex: string, step: number[]): string {
+  return hexOf(channelsOf(hex).map((level, at) => clamp(level + step[at], 0, 255))).toUpperCase();
 }
 
 /** Black or white, whichever reads better. One of them always has a contrast of 4.5. */

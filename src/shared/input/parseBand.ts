@@ -29,6 +29,7 @@ const bandShape: v.GenericSchema<unknown, Band> = v.object({
     takeUpPct: amount,
     picksPerCm: amount,
   }),
+  threadedCards: v.optional(v.pipe(amount, v.integer(), v.minValue(0))),
   createdAt: time,
   updatedAt: time,
 });

@@ -1,5 +1,6 @@
 import { inkOn } from '../drawing/shades';
 import { colours } from '../theme/tokens';
+import { yarnInHole } from '../weaving/colours';
 import { threadsOfColour } from '../weaving/paletteEdits';
 import { HOLES } from '../weaving/stitches';
 import type { Design } from '../weaving/types';
@@ -19,7 +20,8 @@ export function printThreading(paper: Paper, { cards, palette, packs }: Design):
     paper.heading(`Threading, cards ${first + 1}–${first + block.length}`, ROWS.length * CELL);
     const baseline = (row: number): number => paper.y + row * CELL + 11.5;
     ROWS.forEach((label, row) => paper.text(label, LEFT, baseline(row)));
-    block.forEach(({ holes, slant, packId }, column) => {
+    block.forEach((card, column) => {
+      const { holes, slant, packId } = card;
       const x = LEFT + LABEL_WIDTH + column * CELL;
       const put = (row: number, words: string, fill?: string): void => {
         if (fill) paper.box(x, paper.y + row * CELL, CELL, CELL, fill);
@@ -27,9 +29,9 @@ export function printThreading(paper: Paper, { cards, palette, packs }: Design):
         paper.text(words, x + CELL / 2, baseline(row), { centred: true, colour, within: CELL - 2 });
       };
       put(0, `${first + column + 1}`);
-      holes.forEach((colourId, hole) => {
-        const index = palette.findIndex(({ id }) => id === colourId);
-        put(1 + hole, `${index + 1}`, palette[index].hex);
+      holes.forEach((_, holeIndex) => {
+        const { colour, number } = yarnInHole(palette, card, holeIndex);
+        put(1 + holeIndex, `${number}`, colour.hex);
       });
       put(5, slant, slant === 'S' ? colours.white : colours.sunken);
       put(6, packLabels(packs)[packs.findIndex(({ id }) => id === packId)], colours.white);

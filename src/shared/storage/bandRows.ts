@@ -37,10 +37,10 @@ export async function writeBand(database: Database, band: Band, stored?: Band): 
   const { palette, cards, packs } = band.design;
   // INSERT OR REPLACE would delete the old row, and the cascade would take the weave with it.
   await database.runAsync(
-    `INSERT INTO bands VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
+    `INSERT INTO bands VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10)
      ON CONFLICT DO UPDATE SET
        name = ?2, card_count = ?3, pick_count = ?4, palette = ?5, warp = ?6, updated_at = ?8,
-       reverse_for_me = ?9`,
+       reverse_for_me = ?9, threaded_cards = ?10`,
     [
       band.id,
       band.name,
@@ -51,6 +51,7 @@ export async function writeBand(database: Database, band: Band, stored?: Band): 
       band.createdAt,
       band.updatedAt,
       band.design.reverseForMe,
+      band.threadedCards ?? null,
     ],
   );
   if (cards !== stored?.design.cards) {
@@ -108,6 +109,7 @@ export async function readBand(database: Database, id: string): Promise<Band | n
       reverseForMe: row.reverse_for_me,
     },
     warp: JSON.parse(row.warp),
+    threadedCards: row.threaded_cards ?? undefined,
     createdAt: row.created_at,
     updatedAt: row.updated_at,
   });

@@ -45,6 +45,7 @@ const MIGRATIONS = [
      history TEXT NOT NULL
    ) STRICT;`,
   `ALTER TABLE bands ADD reverse_for_me TEXT NOT NULL DEFAULT 'off';
+   ALTER TABLE bands ADD threaded_cards INTEGER;
    ALTER TABLE sessions ADD unweaving INTEGER NOT NULL DEFAULT 0;
    ALTER TABLE sessions ADD view TEXT;
    ALTER TABLE sessions ADD last_woven TEXT NOT NULL DEFAULT 'null'`,

@@ -109,6 +109,7 @@ it.each([
   expect(placeOf(session)).toBe(pick);
   expect(picksShown(band, session, pick).at(-1)).toMatchObject(shown);
   expect(changed).toBe(id === 'unseenEdit');
+  expect(band.threadedCards).toBe(id === 'unweaving' ? 1 : undefined);
   expect(session).toMatchObject(
     id === 'unweaving' ? { unweaving: true, view: 'card' } : { unweaving: false, view: null },
   );

@@ -72,6 +72,12 @@ export function changeBand(
   };
 }
 
+/** Warping is no edit, so the band keeps its date. */
+export function keepThreadingPlace(id: string, threadedCards: number | undefined): Thunk {
+  return (dispatch, getState) =>
+    dispatch(keepBand({ ...getState().library.bands[id]!, threadedCards }));
+}
+
 /** With its dates as they were, so that it returns to its place in the lists. */
 function restoreBand(band: Band, session?: WeaveSession): Thunk {
   return (dispatch, _, { repository, saver }) => {

@@ -3,6 +3,7 @@ import { validDesign } from '../input/validBand';
 import { designChange, type DesignChange } from '../weaving/designChange';
 import { attempt, Refusal } from '../weaving/limits';
 import type { Design } from '../weaving/types';
+import { emptiedPacksPhrase } from '../words/threadingWords';
 import { changeBand } from './bandActions';
 import { offerUndo, toastShown } from './noticesSlice';
 import type { State, Thunk } from './store';
@@ -29,13 +30,19 @@ export function editDesign(bandId: string, edit: Edit): Thunk<Design | null> {
   };
 }
 
-/** For an edit that may take a pack's last card, and with it the pack. */
-export function editCards(bandId: string, edit: Edit): Thunk<Design | null> {
+/**
+ * For an edit that may take a pack's last card, and with it the pack. One that overwrites or removes
+ * work passes `done`, which is said with the offer of Undo.
+ */
+export function editCards(bandId: string, edit: Edit, done?: string): Thunk<Design | null> {
   return (dispatch, getState) => {
-    const { packs } = designIn(getState(), bandId);
+    const before = designIn(getState(), bandId);
     const design = dispatch(editDesign(bandId, edit));
-    const gone = design && packs.find(({ id }) => !design.packs.some((pack) => pack.id === id));
-    if (gone) dispatch(toastShown({ text: `${gone.name} had no cards left, so it was removed.` }));
+    if (!design) return null;
+    const gone = before.packs.filter(({ id }) => !design.packs.some((pack) => pack.id === id));
+    const text = [done, emptiedPacksPhrase(gone)].filter(Boolean).join(' ');
+    if (done && design !== before) dispatch(offerUndo(text, undo(bandId)));
+    else if (text) dispatch(toastShown({ text: done ? 'That changes nothing here.' : text }));
     return design;
   };
 }

@@ -1,10 +1,21 @@
+import { isInRun, runBetween, type Run } from './cardTurns';
 import { LIMITS, Refusal } from './limits';
-import { inserted, moved, removed, replaced } from './lists';
+import { inserted, moved, removed } from './lists';
 import { withoutEmptyPacks } from './packEdits';
+import { HOLES, otherSlant, rotation } from './stitches';
 import type { Card, Design } from './types';
 
-function changeCard(design: Design, index: number, change: Partial<Card>): Design {
-  return { ...design, cards: replaced(design.cards, index, { ...design.cards[index], ...change }) };
+function changeCards(design: Design, run: Run, change: (card: Card) => Partial<Card>): Design {
+  const cards = design.cards.map((card, at) =>
+    isInRun(at, run) ? { ...card, ...change(card) } : card,
+  );
+  return { ...design, cards };
+}
+
+export function paintHoles(design: Design, cards: Run, holes: Run, colourId: string): Design {
+  return changeCards(design, cards, (card) => ({
+    holes: card.holes.map((old, at) => (isInRun(at, holes) ? colourId : old)),
+  }));
 }
 
 export function paintHole(
@@ -13,15 +24,48 @@ export function paintHole(
   holeIndex: number,
   colourId: string,
 ): Design {
-  const { holes } = design.cards[cardIndex];
-  if (holes[holeIndex] === colourId) return design;
-  return changeCard(design, cardIndex, { holes: replaced(holes, holeIndex, colourId) });
+  return paintHoles(
+    design,
+    runBetween(cardIndex, cardIndex),
+    runBetween(holeIndex, holeIndex),
+    colourId,
+  );
 }
 
-export function flipSlant(design: Design, cardIndex: number): Design {
-  return changeCard(design, cardIndex, {
-    slant: design.cards[cardIndex].slant === 'S' ? 'Z' : 'S',
+export function fillCard(design: Design, cardIndex: number, colourId: string): Design {
+  return paintHoles(
+    design,
+    runBetween(cardIndex, cardIndex),
+    runBetween(0, HOLES.length - 1),
+    colourId,
+  );
+}
+
+/** The cards as far as `toIndex` take the same new slant. */
+export function flipSlant(design: Design, cardIndex: number, toIndex = cardIndex): Design {
+  const slant = otherSlant(design.cards[cardIndex].slant);
+  return changeCards(design, runBetween(cardIndex, toIndex), () => ({ slant }));
+}
+
+/** Card 1 keeps its slant. */
+export function alternateSlants(design: Design): Design {
+  const { slant } = design.cards[0];
+  const cards = design.cards.map((card, at) => ({
+    ...card,
+    slant: at % 2 === 0 ? slant : otherSlant(slant),
+  }));
+  return { ...design, cards };
+}
+
+/** A middle card stays as it is. The cards on the right keep their ids, and so their past in a weave. */
+export function mirrorCards(design: Design): Design {
+  const cards = design.cards.map((card, at) => {
+    const twinIndex = design.cards.length - 1 - at;
+    if (twinIndex >= at) return card;
+    const twin = design.cards[twinIndex];
+    return { ...twin, id: card.id, slant: otherSlant(twin.slant) };
   });
+  return withoutEmptyPacks({ ...design, cards });
 }
 
 export function swapBAndD(design: Design): Design {
@@ -32,14 +76,21 @@ export function swapBAndD(design: Design): Design {
   return { ...design, cards };
 }
 
-export function addCardAfter(design: Design, cardIndex: number, id: string): Design {
+/** How far a new card's colours move from its neighbour's: 1 takes hole A's colour to hole B. */
+export type HoleStep = -1 | 0 | 1;
+
+export function addCardAfter(
+  design: Design,
+  cardIndex: number,
+  id: string,
+  step: HoleStep = 0,
+): Design {
   if (design.cards.length >= LIMITS.cards.max) {
     throw new Refusal(`A band holds at most ${LIMITS.cards.max} cards.`);
   }
-  return {
-    ...design,
-    cards: inserted(design.cards, cardIndex + 1, { ...design.cards[cardIndex], id }),
-  };
+  const neighbour = design.cards[cardIndex];
+  const holes = HOLES.map((_, at) => neighbour.holes[rotation(at - step)]);
+  return { ...design, cards: inserted(design.cards, cardIndex + 1, { ...neighbour, id, holes }) };
 }
 
 export function removeCard(design: Design, cardIndex: number): Design {

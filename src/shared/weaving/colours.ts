@@ -1,3 +1,5 @@
+import type { Card, Colour } from './types';
+
 export const YARN_PRESETS = [
   { hex: '#2F4F7F', name: 'Woad' },
   { hex: '#F2E6C9', name: 'Natural' },
@@ -29,6 +31,27 @@ const PACK_COLOURS = [
   '#2F3E4E',
   '#1C6A96',
 ];
+
+/** A colour with its place in the palette, from 1. */
+export interface Yarn {
+  colour: Colour;
+  number: number;
+}
+
+export function yarnInHole(palette: Colour[], card: Card, holeIndex: number): Yarn {
+  const index = palette.findIndex(({ id }) => id === card.holes[holeIndex]);
+  return { colour: palette[index], number: index + 1 };
+}
+
+/** Empty for a shade that is no preset. */
+export function presetName(hex: string | undefined): string {
+  return YARN_PRESETS.find((preset) => preset.hex === hex)?.name ?? '';
+}
+
+/** A label follows the shade, unless it is the weaver's own. */
+export function labelForShade(label: string, oldHex?: string, newHex?: string): string {
+  return label === '' || label === presetName(oldHex) ? presetName(newHex) : label;
+}
 
 export function unusedYarn(taken: string[]): string {
   return (YARN_PRESETS.find(({ hex }) => !taken.includes(hex)) ?? YARN_PRESETS[0]).hex;

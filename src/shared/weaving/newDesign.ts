@@ -1,10 +1,10 @@
-import { unusedPackColour } from './colours';
+import { presetName, unusedPackColour } from './colours';
 import { range } from './lists';
 import { HOLES } from './stitches';
 import type { Design } from './types';
 
 export function newDesign(cardCount: number, hexes: string[], newId: () => string): Design {
-  const palette = hexes.map((hex) => ({ id: newId(), hex, label: '' }));
+  const palette = hexes.map((hex) => ({ id: newId(), hex, label: presetName(hex) }));
   const packId = newId();
   return {
     palette,

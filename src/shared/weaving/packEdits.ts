@@ -1,8 +1,8 @@
 import { LIMITS, Refusal } from './limits';
-import { patched } from './lists';
+import { inserted, patched } from './lists';
 import { newPack, packNamed } from './newPack';
 import { cardNumbersOf, packById } from './turns';
-import type { Design } from './types';
+import type { Design, Pack } from './types';
 
 export function withoutEmptyPacks(design: Design): Design {
   const used = new Set(design.cards.map((card) => card.packId));
@@ -14,6 +14,26 @@ export function assignCard(design: Design, cardIndex: number, packId: string): D
   if (design.cards[cardIndex].packId === packId) return design;
   const cards = patched(design.cards, design.cards[cardIndex].id, { packId });
   return withoutEmptyPacks({ ...design, cards });
+}
+
+/** A pack and its place in the list, as they were when a card left it. */
+export interface FormerPack {
+  pack: Pack;
+  packIndex: number;
+}
+
+/** The card goes back to its former pack, even one that went with it; or else to the first other. */
+export function takeCardOut(design: Design, cardIndex: number, former?: FormerPack): Design {
+  if (former && design.packs.some(({ id }) => id === former.pack.id)) {
+    return assignCard(design, cardIndex, former.pack.id);
+  }
+  if (former && !packNamed(design.packs, former.pack.name)) {
+    const packs = inserted(design.packs, former.packIndex, former.pack);
+    return assignCard({ ...design, packs }, cardIndex, former.pack.id);
+  }
+  const other = design.packs.find(({ id }) => id !== design.cards[cardIndex].packId);
+  if (!other) throw new Refusal(`Card ${cardIndex + 1} has no other pack to go to.`);
+  return assignCard(design, cardIndex, other.id);
 }
 
 /** The new pack takes one card and that card's turning, so the picture stays as it is. */

@@ -49,6 +49,8 @@ export interface Band {
   name: string;
   design: Design;
   warp: WarpInput;
+  /** The place in Thread the cards, while warping is under way. */
+  threadedCards?: number;
   createdAt: string;
   updatedAt: string;
 }
