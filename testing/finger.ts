@@ -43,12 +43,11 @@ function placeOf(name) {
 
 /** Runs in the page: a mounted cell, and the box through which its grid is seen. It can scroll it. */
 function surveyGrid({ kind, by }) {
-  const cell = [...document.querySelectorAll('[aria-label]')].filter((element) =>
+  const cells = [...document.querySelectorAll('[aria-label]')].filter((element) =>
     new RegExp(kind).test(element.ariaLabel),
   );
-  const sample = cell[cell.length >> 1];
   const view = { left: 0, top: 0, right: innerWidth, bottom: innerHeight };
-  for (let parent = sample.parentElement; parent; parent = parent.parentElement) {
+  for (let parent = cells[0].parentElement; parent; parent = parent.parentElement) {
     const { overflowX, overflowY } = getComputedStyle(parent);
     if (overflowX === 'visible') continue;
     if (by && overflowX === 'auto') parent.scrollLeft += by.x;
@@ -57,6 +56,10 @@ function surveyGrid({ kind, by }) {
     for (const side of ['left', 'top']) view[side] = Math.max(view[side], box[side]);
     for (const side of ['right', 'bottom']) view[side] = Math.min(view[side], box[side]);
   }
+  // The cell where a stroke began waits out of place once it has scrolled away.
+  const offCentre = (cell) =>
+    Math.abs(cell.getBoundingClientRect().x - (view.left + view.right) / 2);
+  const [sample] = cells.sort((a, b) => offCentre(a) - offCentre(b));
   return { name: sample.ariaLabel, box: sample.getBoundingClientRect().toJSON(), view };
 }
 
@@ -93,7 +96,9 @@ export async function strokeBetween(app, from, to) {
   const finger = await fingerOn(app, from);
   await finger.hold(HOLD_MS);
   // Waits at the edge while the grid scrolls, and comes back in once the cell is there.
+  const deadline = Date.now() + 20_000;
   for (let settled = 0; settled < 2;) {
+    if (Date.now() > deadline) throw new Error(`A stroke from ${from} never reached ${to}`);
     const cell = await locate(app.page, to);
     await finger.moveTo(cell.within(inView(cell) ? 16 : 4));
     settled = inView(cell) ? settled + 1 : 0;

@@ -1,11 +1,11 @@
-import { Fragment, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { display } from '@/shared/platform/display';
+import { Fragment, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { colours, radius, TARGET } from '@/shared/theme/tokens';
 import { layout, useHeight, useScreen } from '../ui/layout';
 import { useScrollWindow, type Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
+import { CellRows } from './CellRows';
+import { GridFrame } from './GridFrame';
 import { Handle } from './Handle';
 import { itemShownAt, useDragToReorder } from './useDragToReorder';
 import { useStroke, withHeld, type StrokeHandlers } from './useStroke';
@@ -25,6 +25,8 @@ interface Props {
     along: 'rows' | 'columns';
     noun: string;
     selected: number;
+    /** The end of a selected run. */
+    through?: number;
     addedFrom?: number;
     onSelect: (index: number) => void;
     onMove: (from: number, to: number) => void;
@@ -70,19 +72,6 @@ export function Grid(props: Props): ReactElement {
     onCommit: (ended) => props.strokes?.onCommit(ended),
   });
 
-  // The header follows the body on the UI thread, so the two never drift apart.
-  const onScrollAcross = useStableCallback(across.scrollProps.onScroll);
-  const [header] = useState(() => {
-    const x = new Animated.Value(0);
-    return {
-      shift: { transform: [{ translateX: Animated.multiply(x, -1) }] },
-      onScroll: Animated.event([{ nativeEvent: { contentOffset: { x } } }], {
-        useNativeDriver: display.nativeAnimations,
-        listener: onScrollAcross,
-      }),
-    };
-  });
-
   // The handle under the finger stays mounted however far the drag scrolls, or the touch is lost.
   const numbers = withHeld(strip.mounted, drag?.from).map((place) => {
     const index = itemShownAt(place, drag);
@@ -93,7 +82,11 @@ export function Grid(props: Props): ReactElement {
         index={index}
         place={place}
         horizontal={horizontal}
-        selected={index === (drag?.from ?? handles.selected)}
+        selected={
+          drag
+            ? index === drag.from
+            : index >= handles.selected && index <= (handles.through ?? handles.selected)
+        }
         added={index >= (handles.addedFrom ?? Infinity)}
         onSelect={onSelect}
         onMove={onMove}
@@ -104,40 +97,37 @@ export function Grid(props: Props): ReactElement {
     <Fragment key={index}>{renderLabel(index)}</Fragment>
   ));
 
-  const bodySize = { width: columns.count * columns.size, height: rows.count * TARGET };
   const left = across.mounted[0] * columns.size;
-  const columnHeads = (
-    <View collapsable={false} style={[styles.header, { height: headerHeight }]}>
-      <Animated.View style={[layout.fill, { width: bodySize.width }, header.shift]}>
-        {horizontal ? numbers : <View style={[styles.line, { left }]}>{labels}</View>}
-      </Animated.View>
-    </View>
-  );
-  const rowHeads = (
-    <View collapsable={false} style={{ width: TARGET, height: bodySize.height }}>
-      {horizontal ? labels : numbers}
-    </View>
-  );
-  const draggable = (heads: ReactElement): ReactElement => (
-    <GestureDetector gesture={gesture}>{heads}</GestureDetector>
-  );
+  const bodySize = { width: columns.count * columns.size, height: rows.count * TARGET };
 
-  // A held column that has scrolled away waits just outside the view.
-  const cellColumns = withHeld(across.mounted, stroke?.from.column);
-  const cellsLeft = cellColumns[0] < across.mounted[0] ? left - columns.size : left;
-  const cells = (
-    <View collapsable={false} style={bodySize}>
-      {withHeld(down.mounted, stroke?.from.row).map((row) => (
-        <View key={down.keyOf(row)} style={[styles.line, { top: row * TARGET, left: cellsLeft }]}>
-          {cellColumns.map((column) => (
-            <Fragment key={across.keyOf(column)}>
-              {horizontal
-                ? renderCell(row, itemShownAt(column, drag))
-                : renderCell(itemShownAt(row, drag), column)}
-            </Fragment>
-          ))}
-        </View>
-      ))}
+  return (
+    <GridFrame
+      width={width}
+      headerHeight={headerHeight}
+      down={down}
+      across={across}
+      downScroller={downScroller}
+      acrossScroller={acrossScroller}
+      onLayout={onLayout}
+      gestures={{
+        [horizontal ? 'columnHeads' : 'rowHeads']: gesture,
+        cells: props.strokes && painting,
+      }}
+      held={drag !== null || stroke !== null}
+      columnHeads={horizontal ? numbers : <View style={[styles.line, { left }]}>{labels}</View>}
+      rowHeads={horizontal ? labels : numbers}
+      below={below}
+    >
+      <CellRows
+        down={down}
+        across={across}
+        held={stroke?.from}
+        renderCell={(row, column) =>
+          horizontal
+            ? renderCell(row, itemShownAt(column, drag))
+            : renderCell(itemShownAt(row, drag), column)
+        }
+      />
       {drag && (
         <View
           style={[
@@ -149,45 +139,11 @@ export function Grid(props: Props): ReactElement {
           ]}
         />
       )}
-    </View>
-  );
-
-  return (
-    <View style={[layout.fill, { width }]}>
-      {horizontal ? draggable(columnHeads) : columnHeads}
-      <ScrollView
-        ref={downScroller}
-        onLayout={onLayout}
-        {...down.scrollProps}
-        scrollEnabled={!drag && !stroke}
-      >
-        <View style={styles.body}>
-          {horizontal ? rowHeads : draggable(rowHeads)}
-          <Animated.ScrollView
-            ref={acrossScroller}
-            horizontal
-            {...across.scrollProps}
-            onScroll={header.onScroll}
-            scrollEnabled={!stroke}
-          >
-            {props.strokes ? (
-              <GestureDetector gesture={painting} touchAction="manipulation">
-                {cells}
-              </GestureDetector>
-            ) : (
-              cells
-            )}
-          </Animated.ScrollView>
-        </View>
-        {below}
-      </ScrollView>
-    </View>
+    </GridFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginLeft: TARGET, overflow: 'hidden' },
-  body: { flexDirection: 'row' },
   line: { position: 'absolute', flexDirection: 'row' },
   lifted: {
     ...layout.untouchable,

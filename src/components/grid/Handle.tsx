@@ -21,13 +21,17 @@ interface Props {
   onMove: (from: number, to: number) => void;
 }
 
+export function handleName(noun: string, index: number, added: boolean, selected: boolean): string {
+  return `Select ${noun} ${index + 1}${added ? ', added' : ''}${selected ? ', selected' : ''}`;
+}
+
 /** The number of a card or a pick: tap to select it, hold to drag it. */
 export const Handle = memo(function Handle(props: Props): ReactElement {
   const { noun, index, place, horizontal, selected, added, onSelect, onMove } = props;
   const ink = selected ? colours.paper : colours.quiet;
   return (
     <Tap
-      aria-label={`Select ${noun} ${index + 1}${added ? ', added' : ''}${selected ? ', selected' : ''}`}
+      aria-label={handleName(noun, index, added, selected)}
       accessibilityActions={MOVES}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
         if (actionName === 'earlier') onMove(index, index - 1);

@@ -1,14 +1,15 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { colours, fonts, TARGET } from '@/shared/theme/tokens';
+import type { Run } from '@/shared/weaving/cardTurns';
 import { isRed, type Forecast } from '@/shared/weaving/forecast';
 import { clamp } from '@/shared/weaving/lists';
 import { runningTurns } from '@/shared/weaving/turns';
 import { isOverLimit } from '@/shared/weaving/twist';
 import type { Pack, Turn } from '@/shared/weaving/types';
-import { TURN_WORDS } from '@/shared/words/counts';
 import type { Tone } from '@/shared/words/editorTwist';
 import { packLabels } from '@/shared/words/packLabels';
+import { turnCellName } from '@/shared/words/pickWords';
 import { Grid } from '../grid/Grid';
 import { TONE_INKS } from '../twist/tones';
 import { layout } from '../ui/layout';
@@ -37,11 +38,10 @@ interface CellProps {
 /** One bare view, as Balance redraws a screenful of them. The flip itself answers the tap. */
 const TurnCell = memo(function TurnCell(props: CellProps) {
   const { pickIndex, packIndex, packName, turn, over, width, onFlip } = props;
-  const word = TURN_WORDS[turn].toLowerCase();
   return (
     <NativeText
       role="button"
-      aria-label={`Pick ${pickIndex + 1}, ${packName}, ${word}${over ? ', over the limit' : ''}`}
+      aria-label={turnCellName(pickIndex, packName, turn, over)}
       allowFontScaling={false}
       suppressHighlighting
       onPress={() => onFlip(pickIndex, packIndex)}
@@ -76,7 +76,10 @@ interface Props {
   packs: Pack[];
   forecast: Forecast;
   width: number;
-  selected: Focus;
+  pick: Focus;
+  /** The picks whose numbers are lit. */
+  selected: Run;
+  below?: ReactNode;
   column?: Focus;
   addedFrom?: number;
   onSelect: (pickIndex: number) => void;
@@ -85,7 +88,7 @@ interface Props {
 }
 
 export function TurningTable(props: Props): ReactElement {
-  const { packs, forecast, width, selected, column, addedFrom, onSelect, onMove } = props;
+  const { packs, forecast, width, pick, selected, column, addedFrom, onSelect, onMove } = props;
   const onFlip = useStableCallback(props.onFlip);
   const size = clamp(
     Math.floor((width - TARGET) / Math.min(packs.length, COLUMNS_IN_VIEW)),
@@ -103,19 +106,21 @@ export function TurningTable(props: Props): ReactElement {
       width={width}
       rows={{
         count: running[0].picks,
-        focus: selected,
+        focus: pick,
         atLeast: Math.ceil(CELLS_ALWAYS_MOUNTED / packs.length),
       }}
       columns={{ count: packs.length, size, focus: column }}
       handles={{
         along: 'rows',
         noun: 'pick',
-        selected: selected.index,
+        selected: selected.first,
+        through: selected.last,
         addedFrom,
         onSelect,
         onMove,
       }}
       headerHeight={HEADER_HEIGHT}
+      below={props.below}
       renderLabel={(at) => (
         <PackHead
           name={packs[at].name}

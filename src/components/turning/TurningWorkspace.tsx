@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, TARGET } from '@/shared/theme/tokens';
 import { clamp } from '@/shared/weaving/lists';
@@ -7,6 +7,7 @@ import type { Design } from '@/shared/weaving/types';
 import { LiveBand } from '../band/LiveBand';
 import { layout, useHeight, useScreen } from '../ui/layout';
 import { TurningTable } from './TurningTable';
+import { VIEW_SWITCH_WIDTH } from './ViewSwitch';
 
 const BESIDE_UP_TO = { cards: 32, packs: 3 };
 // The table comes first: its head and four picks.
@@ -17,10 +18,15 @@ interface Props extends Omit<ComponentProps<typeof TurningTable>, 'packs' | 'wid
   design: Design;
   /** The whole segment's height. A notice leaves it alone, and so redraws nothing. */
   room: number;
+  /** A notice is taking some of it. */
+  crowded: boolean;
+  /** Shares the drawing's room, so that it costs the table none. */
+  viewSwitch: ReactNode;
 }
 
 /** The table with its live drawing: beside it where both are narrow enough, and above it if not. */
-export function TurningWorkspace({ design, room, ...table }: Props): ReactElement {
+export function TurningWorkspace(props: Props): ReactElement {
+  const { design, room, crowded, viewSwitch, ...table } = props;
   const { cards, packs } = design;
   const screen = useScreen();
   const [height, onLayout] = useHeight(screen.height * 0.5);
@@ -28,12 +34,20 @@ export function TurningWorkspace({ design, room, ...table }: Props): ReactElemen
   // The widest bands have the smallest stitches, so they get less height and no more to draw.
   const tallest = cards.length > 60 ? 60 : 104;
   const drawing = beside
-    ? { width: clamp(cards.length * 7 + space.xl, 112, screen.width * 0.44), height }
-    : { width: screen.width, height: clamp(room / 9, LEAST_DRAWING, tallest) };
-  const drawn = beside || height - drawing.height >= TABLE_NEEDS;
+    ? {
+        width: clamp(cards.length * 7 + space.xl, VIEW_SWITCH_WIDTH, screen.width * 0.44),
+        height: height - TARGET - space.s,
+      }
+    : { width: screen.width - VIEW_SWITCH_WIDTH, height: clamp(room / 9, LEAST_DRAWING, tallest) };
+  const drawn = beside || !crowded || height - drawing.height >= TABLE_NEEDS;
   return (
     <View onLayout={onLayout} style={[styles.workspace, beside && styles.beside]}>
-      {drawn && <LiveBand cloth={clothOf(design)} pick={table.selected.index + 1} {...drawing} />}
+      {drawn && (
+        <View style={beside ? styles.drawingBeside : styles.drawingAbove}>
+          <View>{viewSwitch}</View>
+          <LiveBand cloth={clothOf(design)} pick={table.pick.index + 1} {...drawing} />
+        </View>
+      )}
       <TurningTable
         packs={packs}
         width={beside ? screen.width - drawing.width : screen.width}
@@ -46,4 +60,6 @@ export function TurningWorkspace({ design, room, ...table }: Props): ReactElemen
 const styles = StyleSheet.create({
   workspace: { ...layout.fill, overflow: 'hidden' },
   beside: { flexDirection: 'row-reverse' },
+  drawingBeside: { alignItems: 'flex-end', gap: space.s },
+  drawingAbove: { flexDirection: 'row-reverse' },
 });

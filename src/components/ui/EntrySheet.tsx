@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Sheet } from './Sheet';
@@ -11,11 +11,13 @@ interface Props<T> extends Pick<FieldProps, 'label' | 'hint' | 'inputMode'> {
   confirm: string;
   onConfirm: (value: T) => void;
   onCancel?: () => void;
+  /** Under the field. */
+  children?: ReactNode;
 }
 
 /** Asks for one name or one number. */
 export function EntrySheet<T>(props: Props<T>): ReactElement {
-  const { title, initial, read, confirm, onConfirm, onCancel, ...field } = props;
+  const { title, initial, read, confirm, onConfirm, onCancel, children, ...field } = props;
   const entry = useEntry(initial, read);
   const submit = (): void => {
     const value = entry.submit();
@@ -29,6 +31,7 @@ export function EntrySheet<T>(props: Props<T>): ReactElement {
       action={<Button kind="primary" title={confirm} onPress={submit} />}
     >
       <Field {...field} {...entry.field} autoFocus selectTextOnFocus onSubmitEditing={submit} />
+      {children}
     </Sheet>
   );
 }

@@ -13,7 +13,6 @@ import { undoStepsOf } from '@/shared/store/undoSlice';
 import { colours, space } from '@/shared/theme/tokens';
 import type { DesignChange } from '@/shared/weaving/designChange';
 import { forecastOf, isRed } from '@/shared/weaving/forecast';
-import { picksPerRepeat } from '@/shared/weaving/turns';
 import { flagSummary } from '@/shared/words/editorTwist';
 import type { ScreenProps } from '../navigation';
 import { useAppDispatch, useAppSelector, useBand, useSelectorInFront } from '../storeHooks';
@@ -21,14 +20,9 @@ import { BandTitle, FlipHint } from './OnTheLoom';
 import { PreviewView } from './PreviewView';
 import { ThreadingView } from './ThreadingView';
 import { TurningView } from './TurningView';
+import { useSelection, useTurningPlace } from './useTurningPlace';
 
 type Segment = 'Threading' | 'Turning' | 'Preview';
-
-/** The selected card or pick, kept within the band when Undo shortens it. */
-function useSelection(count: number): [Focus, (focus: Focus) => void] {
-  const [focus, setFocus] = useState<Focus>({ index: 0 });
-  return [focus.index < count ? focus : { index: count - 1 }, setFocus];
-}
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
   const { bandId } = route.params;
@@ -44,7 +38,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
   // Held here, so that a look at Preview does not lose the weaver's place in a grid.
   const [segment, setSegment] = useState<Segment>('Threading');
   const [card, setCard] = useSelection(band.design.cards.length);
-  const [pick, setPick] = useSelection(picksPerRepeat(band.design));
+  const turning = useTurningPlace(band.design);
   // Every hole starts in colour 1, so the first tap should paint something else.
   const [colourId, setColourId] = useState(band.design.palette[1]?.id);
   const [shownPack, setShownPack] = useState<Focus>();
@@ -56,14 +50,16 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
   };
   const show = (change: DesignChange | null): void => {
     if (!change) return;
-    const { colourId, cardIndex, pickIndex, packIndex } = change;
+    const { colourId, cardIndex, pickIndex, packIndex, turnedCardIndex } = change;
     const inThreading = cardIndex !== undefined || colourId !== undefined;
     // A card that changed pack may show in both, and then the weaver stays where they are.
     const staysInTurning = segment === 'Turning' && pickIndex !== undefined;
-    setSegment(inThreading && !staysInTurning ? 'Threading' : 'Turning');
+    const inChart = turning.byCard && turnedCardIndex !== undefined;
+    setSegment(inThreading && !staysInTurning && !inChart ? 'Threading' : 'Turning');
     if (colourId !== undefined) setColourId(colourId);
     if (cardIndex !== undefined) setCard({ index: cardIndex });
-    if (pickIndex !== undefined) setPick({ index: pickIndex });
+    if (pickIndex !== undefined) turning.setPick({ index: pickIndex });
+    if (turnedCardIndex !== undefined) turning.setCard({ index: turnedCardIndex });
     if (packIndex !== undefined) setShownPack({ index: packIndex });
   };
 
@@ -124,13 +120,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
         />
       )}
       {segment === 'Turning' && (
-        <TurningView
-          project={project}
-          forecast={forecast}
-          pick={pick}
-          shownPack={shownPack}
-          onPick={setPick}
-        />
+        <TurningView project={project} forecast={forecast} place={turning} shownPack={shownPack} />
       )}
       {segment === 'Preview' && (
         <PreviewView project={project} forecast={forecast} onShowTwist={() => turnTo('Turning')} />

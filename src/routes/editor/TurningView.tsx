@@ -1,39 +1,47 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { OrderBar } from '@/components/grid/OrderBar';
+import { TurningChart } from '@/components/chart/TurningChart';
+import { Primer } from '@/components/turning/Primer';
 import { TurningWorkspace } from '@/components/turning/TurningWorkspace';
+import { ViewSwitch } from '@/components/turning/ViewSwitch';
 import { BalanceAllSheet } from '@/components/twist/BalanceAllSheet';
 import { BalanceNote } from '@/components/twist/BalanceNote';
 import { TwistFooter } from '@/components/twist/TwistFooter';
-import { Button } from '@/components/ui/Button';
 import { layout, useHeight, useScreen } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
 import type { Focus } from '@/components/ui/useScrollWindow';
+import type { Painting } from '@/shared/drawing/turnChart';
 import { editDesign, undo, type Edit } from '@/shared/store/editActions';
+import { newId } from '@/shared/store/ids';
+import { runBetween, setTurns } from '@/shared/weaving/cardTurns';
 import { isRed, type Forecast, type Project } from '@/shared/weaving/forecast';
 import { setOnSwivels } from '@/shared/weaving/packEdits';
-import { addPick, deletePick, flipTurn, insertPick, movePick } from '@/shared/weaving/pickEdits';
+import { flipTurn, movePick } from '@/shared/weaving/pickEdits';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { ReverseForMe } from '@/shared/weaving/types';
 import { useAppDispatch } from '../storeHooks';
 import { PackInEditor } from './PackInEditor';
+import { PickTools } from './PickTools';
 import { useBalancing } from './useBalancing';
+import { useRunSelection } from './useRunSelection';
+import type { TurningPlace } from './useTurningPlace';
 
 interface Props {
   project: Project;
   forecast: Forecast;
-  pick: Focus;
+  place: TurningPlace;
   /** The pack that Undo or Redo has just changed. */
   shownPack?: Focus;
-  onPick: (pick: Focus) => void;
 }
 
-export function TurningView({ project, forecast, pick, shownPack, onPick }: Props): ReactElement {
+export function TurningView({ project, forecast, place, shownPack }: Props): ReactElement {
+  const { byCard, pick, setPick: onPick } = place;
   const { band } = project;
   const { design } = band;
   const dispatch = useAppDispatch();
   const [height, onLayout] = useHeight(useScreen().height * 0.85);
   const picks = picksPerRepeat(design);
+  const selection = useRunSelection(picks);
   const [sheet, setSheet] = useState<{ packId: string } | 'balanceAll' | null>(null);
   // Opens on the pack that most needs attention, which may be far down a list of thirty.
   const [column, setColumn] = useState<Focus>(() => {
@@ -58,12 +66,20 @@ export function TurningView({ project, forecast, pick, shownPack, onPick }: Prop
     if (done && thenSelect !== undefined) onPick({ index: thenSelect });
   };
   const move = (from: number, to: number): void => edit((old) => movePick(old, from, to), to);
-  const add = (): void => {
-    const longer = dispatch(editDesign(band.id, addPick));
-    if (longer) onPick({ index: picksPerRepeat(longer) - 1 });
+  const paint = (painting: Painting, pickIndex: number, cardIndex: number): void => {
+    const done = dispatch(
+      editDesign(band.id, (old) => setTurns(old, painting, painting.turn, newId)),
+    );
+    if (!done) return;
+    onPick({ index: pickIndex });
+    place.setCard({ index: cardIndex });
+    setColumn({ index: done.packs.findIndex(({ id }) => id === done.cards[cardIndex].packId) });
   };
   const indexOf = (packId: string): number => design.packs.findIndex(({ id }) => id === packId);
-  const showPack = (packId: string): void => setColumn({ index: indexOf(packId) });
+  const showPack = (packId: string): void => {
+    setColumn({ index: indexOf(packId) });
+    place.setCard({ index: design.cards.findIndex((card) => card.packId === packId) });
+  };
   const balanceAndShow = (packId: string): void => {
     setSheet(null);
     showPack(packId);
@@ -78,22 +94,43 @@ export function TurningView({ project, forecast, pick, shownPack, onPick }: Prop
     setSheet('balanceAll');
   };
 
+  const inBothViews = {
+    design,
+    forecast,
+    pick,
+    selected: selection.run ?? runBetween(pick.index, pick.index),
+    addedFrom: report?.addedFrom,
+    viewSwitch: <ViewSwitch byCard={byCard} onChange={place.setByCard} />,
+    below: picks === 1 && <Primer />,
+    onSelect(index: number): void {
+      selection.tapEnd(index);
+      onPick({ index });
+    },
+  };
+
   return (
     <View onLayout={onLayout} style={layout.fill}>
-      <TurningWorkspace
-        room={height}
-        design={design}
-        forecast={forecast}
-        selected={pick}
-        column={column}
-        addedFrom={report?.addedFrom}
-        onSelect={(index) => onPick({ index })}
-        onMove={move}
-        onFlip={(at, index) => {
-          edit((old) => flipTurn(old, at, index), at);
-          setColumn({ index });
-        }}
-      />
+      {byCard ? (
+        <TurningChart
+          {...inBothViews}
+          card={place.card}
+          zoom={place.zoom}
+          onZoom={place.setZoom}
+          onPaint={paint}
+        />
+      ) : (
+        <TurningWorkspace
+          {...inBothViews}
+          room={height}
+          crowded={report !== null}
+          column={column}
+          onMove={move}
+          onFlip={(at, index) => {
+            edit((old) => flipTurn(old, at, index), at);
+            setColumn({ index });
+          }}
+        />
+      )}
       {report && (
         <BalanceNote
           report={report}
@@ -102,16 +139,14 @@ export function TurningView({ project, forecast, pick, shownPack, onPick }: Prop
           onDismiss={dismiss}
         />
       )}
-      <OrderBar
-        noun="pick"
-        selected={pick.index}
-        count={picks}
-        onInsert={() => edit((old) => insertPick(old, pick.index), pick.index + 1)}
-        onDelete={() => edit((old) => deletePick(old, pick.index))}
+      <PickTools
+        band={band}
+        pickIndex={pick.index}
+        upward={byCard}
+        selection={selection}
+        onPick={onPick}
         onMove={move}
-      >
-        <Button icon="plus" title="Add pick" onPress={add} />
-      </OrderBar>
+      />
       <TwistFooter
         design={design}
         forecast={forecast}
@@ -119,7 +154,7 @@ export function TurningView({ project, forecast, pick, shownPack, onPick }: Prop
         room={height}
         crowded={report !== null}
         focus={column}
-        onFocus={(index) => setColumn({ index })}
+        onFocus={(index) => showPack(design.packs[index].id)}
         onOpen={(packId) => setSheet({ packId })}
         onBalance={balanceAndShow}
         onBalanceAll={() => (report?.ofOnePack ? takeBackAndChoose() : setSheet('balanceAll'))}

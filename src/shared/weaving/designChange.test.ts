@@ -8,7 +8,7 @@ import { addPick, deletePick, flipTurn, movePick } from './pickEdits';
 
 const { design } = bandTurning('FFBB', 'FBFB', 'FFFF');
 const blue = { ...design.palette[2], hex: '#0000FF' };
-const regrouped = { cardIndex: 4, pickIndex: 2 };
+const regrouped = { cardIndex: 4, pickIndex: 2, turnedCardIndex: 4 };
 
 it.each([
   ['a slant', flipSlant(design, 3), { cardIndex: 3, packIndex: 1 }, { cardIndex: 3, packIndex: 1 }],
@@ -25,14 +25,14 @@ it.each([
   [
     'a turn',
     flipTurn(design, 2, 1),
-    { pickIndex: 2, packIndex: 1 },
-    { pickIndex: 2, packIndex: 1 },
+    { pickIndex: 2, packIndex: 1, turnedCardIndex: 2 },
+    { pickIndex: 2, packIndex: 1, turnedCardIndex: 2 },
   ],
   [
     'a moved pick',
     movePick(design, 3, 0),
-    { pickIndex: 3, packIndex: 0 },
-    { pickIndex: 0, packIndex: 0 },
+    { pickIndex: 3, packIndex: 0, turnedCardIndex: 2 },
+    { pickIndex: 0, packIndex: 0, turnedCardIndex: 0 },
   ],
   ['an added pick', addPick(design), { pickIndex: 3 }, { pickIndex: 4 }],
   ['a deleted pick', deletePick(design, 1), { pickIndex: 1 }, { pickIndex: 1 }],

@@ -9,6 +9,8 @@ export interface DesignChange {
   cardIndex?: number;
   pickIndex?: number;
   packIndex?: number;
+  /** The first card that turns otherwise on that pick, where nothing was threaded anew. */
+  turnedCardIndex?: number;
 }
 
 const sameKeys = (a: string[], b: string[]): boolean => a.join() === b.join();
@@ -30,10 +32,26 @@ const keysOf = (items: object[]): string[] => items.map((item) => JSON.stringify
 
 const turnsOf = (design: Design, card: Card): string => packById(design, card.packId).turns;
 
-function picksOf(design: Design, cards: Card[]): string[] {
-  const columns = cards.map((card) => turnsOf(design, card));
-  return range(0, picksPerRepeat(design) - 1).map((pickIndex) =>
-    columns.map((turns) => turns[pickIndex]).join(''),
+/** Each pick as a key, in both designs. Cards that turn alike before and after count once. */
+function picksOf(before: Design, after: Design): [string[], string[]] {
+  const byPacks = new Map(
+    before.cards.map((card, at) => [`${card.packId},${after.cards[at].packId}`, at]),
+  );
+  const keysIn = (design: Design): string[] => {
+    const columns = [...byPacks.values()].map((at) => turnsOf(design, design.cards[at]));
+    return range(0, picksPerRepeat(design) - 1).map((pickIndex) =>
+      columns.map((turns) => turns[pickIndex]).join(''),
+    );
+  };
+  return [keysIn(before), keysIn(after)];
+}
+
+function turnedCardOn(pickIndex: number, before: Design, after: Design): number | undefined {
+  const threadingOf = ({ cards }: Design): string[] =>
+    cards.map(({ holes, slant }) => slant + holes.join());
+  if (!sameKeys(threadingOf(before), threadingOf(after))) return undefined;
+  return after.cards.findIndex(
+    (card, at) => turnsOf(after, card)[pickIndex] !== turnsOf(before, before.cards[at])[pickIndex],
   );
 }
 
@@ -47,12 +65,14 @@ export function designChange(before: Design, after: Design): DesignChange {
   };
   if (!sameKeys(idsOf(before), idsOf(after))) return change;
 
-  const pickIndex = changedIndex(picksOf(before, before.cards), picksOf(after, after.cards));
+  const pickIndex = changedIndex(...picksOf(before, after));
   // A change in the repeat's length touches every pack, and so singles out none.
   if (picksPerRepeat(before) !== picksPerRepeat(after)) return { ...change, pickIndex };
   const packIndex =
     change.cardIndex === undefined
       ? changedIndex(keysOf(before.packs), keysOf(after.packs))
       : after.packs.indexOf(packById(after, after.cards[change.cardIndex].packId));
-  return { ...change, pickIndex, packIndex };
+  const turnedCardIndex =
+    pickIndex === undefined ? undefined : turnedCardOn(pickIndex, before, after);
+  return { ...change, pickIndex, packIndex, turnedCardIndex };
 }

@@ -1,3 +1,4 @@
+import type { Run } from './cardTurns';
 import { LIMITS, Refusal } from './limits';
 import { replaced } from './lists';
 import { opposite, picksPerRepeat } from './turns';
@@ -39,4 +40,38 @@ export function deletePick(design: Design, pickIndex: number): Design {
 export function movePick(design: Design, from: number, to: number): Design {
   if (from === to) return design;
   return rewriteTurns(design, ({ turns }) => spliced(spliced(turns, from, 1), to, 0, turns[from]));
+}
+
+/** A longer repeat goes on with copies of its last pick, and a shorter one loses its end. */
+export function setPickCount(design: Design, picks: number): Design {
+  return rewriteTurns(design, ({ turns }) =>
+    turns.slice(0, picks).padEnd(picks, turns[turns.length - 1]),
+  );
+}
+
+function addAfterRun(design: Design, { first, last }: Run, copy: (run: string) => string): Design {
+  const needs = picksPerRepeat(design) + last - first + 1;
+  if (needs > LIMITS.picks.max) {
+    throw new Refusal(`Needs ${needs} picks; a repeat holds ${LIMITS.picks.max}.`);
+  }
+  return rewriteTurns(design, ({ turns }) =>
+    spliced(turns, last + 1, 0, copy(turns.slice(first, last + 1))),
+  );
+}
+
+export function repeatRun(design: Design, run: Run): Design {
+  return addAfterRun(design, run, (turns) => turns);
+}
+
+/** Follows a run with its mirror image: the same picks backwards, each turn opposite. */
+export function mirrorRun(design: Design, run: Run): Design {
+  return addAfterRun(design, run, (turns) => [...turns].reverse().map(opposite).join(''));
+}
+
+export function deleteRun(design: Design, { first, last }: Run): Design {
+  const count = last - first + 1;
+  if (picksPerRepeat(design) - count < LIMITS.picks.min) {
+    throw new Refusal('A repeat needs at least one pick. Select fewer to delete.');
+  }
+  return rewriteTurns(design, ({ turns }) => spliced(turns, first, count));
 }
