@@ -166,6 +166,7 @@ test('a stray edit is named at the loom, and can be undone after a restart', asy
   await app.tap('Pick 2, Pack 1', 'Preview', TO_LOOM);
   await expect(app.find('Pack 1, back')).toBeVisible();
   await expect.poll(async () => (await app.stored()).bands[0].design.packs[0].turns).toBe('FBFF');
+  await app.tap('Back', 'Next');
   await resume(app);
   await expect(app.text('Pattern changed since last session')).toBeVisible();
   await expect(app.text('The turning of cards 1–2.')).toBeVisible();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { firstThatFits } from '@/shared/drawing/lines';
 import { colours, radius } from '@/shared/theme/tokens';
 import type { PackState } from '@/shared/weaving/loom';
 import { isFlagged } from '@/shared/weaving/loomTwist';
@@ -8,13 +9,12 @@ import { cardsPhrase, counted, fullTurns, TURN_WORDS, turnsPhrase } from '@/shar
 import { twistName } from '@/shared/words/editorTwist';
 import { standingWord } from '@/shared/words/loomTwistWords';
 import { TONE_INKS, TONE_WASHES } from '../twist/tones';
-import { layout } from '../ui/layout';
+import { layout, useScreen } from '../ui/layout';
 import { Tap } from '../ui/Tap';
-import { Text } from '../ui/Text';
+import { fontSizeOf, Text } from '../ui/Text';
 import { ArrowFace, type Detail } from './ArrowFace';
 
 const TWIST_HEIGHTS = { roomy: 26, compact: 17, least: 4 };
-const LETTER_WIDTH = 7;
 
 /** Cards of one pack that turn one way. */
 export interface Arrow {
@@ -39,6 +39,7 @@ interface Props {
 
 export function PackArrow({ arrow, width, height, detail, onOpen }: Props): ReactElement {
   const { pack, label, turn, changed, cardNumbers, holes, state } = arrow;
+  const smallText = fontSizeOf('small', useScreen().textScale);
   const notes = [changed && 'changed', state && standingWord(state)].filter(Boolean);
   const name = [
     pack.name,
@@ -48,8 +49,8 @@ export function PackArrow({ arrow, width, height, detail, onOpen }: Props): Reac
     ...(holes ? [`on top now ${holes}`] : []),
   ];
   // A list that is cut short would leave cards out, so a long one gives way to its count.
-  const cards = cardsPhrase(cardNumbers);
-  const letters = (width / LETTER_WIDTH) * (detail === 'roomy' ? 1.8 : 1);
+  const wordings = [cardsPhrase(cardNumbers), counted(cardNumbers.length, 'card')];
+  const cards = firstThatFits(wordings, width / smallText, detail === 'roomy' ? 2 : 1);
   const twistHeight = state ? TWIST_HEIGHTS[detail] : 0;
 
   return (
@@ -67,7 +68,7 @@ export function PackArrow({ arrow, width, height, detail, onOpen }: Props): Reac
           name={detail === 'roomy' ? pack.name : label}
           turn={turn}
           note={notes.join(' · ')}
-          cards={cards.length <= letters ? cards : counted(cardNumbers.length, 'card')}
+          cards={cards}
           holes={holes}
           ink={changed ? colours.white : pack.displayHex}
           width={width}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colours, space } from '@/shared/theme/tokens';
 import type { MotifEffect } from '@/shared/weaving/reversalEffect';
 import type { Cloth } from '@/shared/weaving/stitches';
-import type { Settings, Turn } from '@/shared/weaving/types';
+import type { Turn } from '@/shared/weaving/types';
 import type { Reversal } from '@/shared/weaving/weaveTypes';
 import { TURN_WORDS } from '@/shared/words/counts';
 import { EFFECT_WORDS } from '@/shared/words/loomTwistWords';
@@ -23,16 +23,15 @@ interface Props {
   turn: Turn;
   effect: MotifEffect;
   twist: string;
-  newestPick: Settings['newestPick'];
   asItIs: Cloth;
   reversed: Cloth;
   onApply: () => void;
   onCancel: () => void;
 }
 
-/** The coming picks, with and without the reversal, the way up that the weave screen has them. */
+/** The coming picks, with and without the reversal. */
 export function ReversalSheet(props: Props): ReactElement {
-  const { packName, reversal, turn, effect, twist, newestPick, asItIs, reversed } = props;
+  const { packName, reversal, turn, effect, twist, asItIs, reversed } = props;
   const from = reversal.pick;
   const flips = reversal.kind === 'flip';
   const arrow = TURN_WORDS[turn].toLowerCase();
@@ -64,7 +63,7 @@ export function ReversalSheet(props: Props): ReactElement {
             <TurnedBand
               cloth={cloth}
               newest={newest}
-              newestPick={newestPick}
+              newestPick="top"
               rows={rows}
               cell={cell}
               name={`Coming picks, ${title.toLowerCase()}`}
@@ -74,8 +73,7 @@ export function ReversalSheet(props: Props): ReactElement {
         ))}
       </View>
       <Text preset="caption" colour={colours.quiet} style={layout.centredText}>
-        The pointer is at pick {from}; later picks are {newestPick === 'top' ? 'above' : 'below'}{' '}
-        it.
+        Picks go up. The pointer is at pick {from}.
       </Text>
     </Sheet>
   );

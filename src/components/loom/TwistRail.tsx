@@ -1,20 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { firstThatFits } from '@/shared/drawing/lines';
 import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
 import type { PackState } from '@/shared/weaving/loom';
 import { isFlagged } from '@/shared/weaving/loomTwist';
+import { cardsPhrase, counted } from '@/shared/words/counts';
 import { flagSummary } from '@/shared/words/editorTwist';
 import { alertCaption, reversalNews, standingNews } from '@/shared/words/loomTwistWords';
 import { ReverseBadge } from '../twist/ReverseBadge';
 import { layout, useScreen } from '../ui/layout';
 import { Tap } from '../ui/Tap';
-import { Text } from '../ui/Text';
+import { fontSizeOf, Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 export const RAIL_HEIGHT = 54;
-const NARROWEST = 122;
+const NARROWEST = 132;
 const BADGE_WIDTH = 86;
-const LETTER_WIDTH = 7;
 
 const LOOKS = {
   badge: { ink: colours.danger, backgroundColor: colours.dangerWash },
@@ -80,8 +81,8 @@ interface Props {
   pick: number;
   states: PackState[];
   labels: string[];
-  /** "cards 1–2", if any are flipped before this turn. */
-  toFlip: string | null;
+  /** The numbers of the cards that are flipped before this turn. */
+  toFlip: number[];
   /** The headline of a note that has no room of its own. */
   note?: string;
   /** Whether the packs can be reached only from here. */
@@ -97,24 +98,38 @@ export function TwistRail(props: Props): ReactElement {
   const alerts = [...flagged, ...states.filter(({ alert }) => alert && !isFlagged(alert))];
   const news = reversalNews(states, pick);
   const standing = standingNews(states) ?? undefined;
-  const now = toFlip ? `Flip ${toFlip}, then turn` : news?.now ? news.text : null;
+  const flips = toFlip.length > 0;
+  const flipping = [cardsPhrase(toFlip).toLowerCase(), counted(toFlip.length, 'card')].map(
+    (cards) => `Flip ${cards}, then turn`,
+  );
+  const now = flips ? flipping[0] : news?.now ? news.text : null;
   useAnnouncement(now);
   useAnnouncement(flagged.length > 0 ? flagSummary(flagged.map(({ pack }) => pack)) : null);
 
   const room = width - 2 * space.m - TARGET - 2 * space.xs;
   const slots = room >= 2 * NARROWEST * textScale || note ? 2 : 1;
   const crowded =
-    slots === 2 && alerts.length + [note, news ?? standing].filter(Boolean).length > 1;
-  const letters = ((crowded ? room / 2 : room) / textScale - BADGE_WIDTH) / LETTER_WIDTH;
+    slots === 2 && alerts.length + [note, now ?? news ?? standing].filter(Boolean).length > 1;
+  const slot = crowded ? room / 2 : room;
   const itemOf = (state: PackState): Item => {
     const { name } = state.pack;
-    return alertItem(state, name.length <= letters ? name : labels[states.indexOf(state)]);
+    // Beside a deck, "Pack 4" alone could be taken for card 4.
+    const cards = cardsPhrase(state.cardNumbers);
+    const inDeck = byCard ? [`${name}, ${cards.toLowerCase()}`, cards] : [];
+    const ems = (slot - BADGE_WIDTH) / fontSizeOf('tag', textScale);
+    return alertItem(
+      state,
+      firstThatFits([...inDeck, name, labels[states.indexOf(state)]], ems, 1),
+    );
   };
 
   const status = news?.text ?? standing;
   const items: Item[] = alerts.slice(0, 1).map(itemOf);
   if (note) items.unshift({ look: 'caution', text: `${note} ›`, name: note, target: 'notes' });
-  if (now) items.unshift({ look: 'now', text: now, target: toFlip ? 'cards' : 'packs' });
+  if (flips) {
+    const text = firstThatFits(flipping, slot / fontSizeOf('cell', textScale), 2);
+    items.unshift({ look: 'now', text, target: 'cards' });
+  } else if (now) items.unshift({ look: 'now', text: now, target: 'packs' });
   else if (status)
     items.push({ look: 'calm', text: status, more: news ? standing : undefined, target: 'packs' });
   items.push(...alerts.slice(1, 2).map(itemOf));
@@ -138,7 +153,7 @@ export function TwistRail(props: Props): ReactElement {
           style={styles.all}
         >
           <Text preset="tag" maxFontSizeMultiplier={1} style={layout.centredText}>
-            {unseen > 0 ? `Twist\n+${unseen}` : 'Twist'}
+            {unseen > 0 ? `${unseen}\nmore` : 'Twist'}
           </Text>
         </Tap>
       )}

@@ -5,10 +5,10 @@ import { Text } from '../ui/Text';
 
 export const ADVICE_HEIGHT = 52;
 
-export function UnweavingAdvice({ nextPick }: { nextPick: number }): ReactElement {
+export function UnweavingAdvice({ pick }: { pick: number }): ReactElement {
   return (
     <Text preset="caption" colour={colours.unweaving} numberOfLines={2} style={styles.advice}>
-      If pick {nextPick} is already woven, tap Weave on and Next first.
+      Pick {pick} should be the last in your cloth. If it is not, tap Weave on and find your place.
     </Text>
   );
 }
@@ -20,20 +20,18 @@ interface Props {
 }
 
 export function UnweavingLine({ flipFirst, flipAfter }: Props): ReactElement {
-  const flips = [
-    flipFirst && `First flip ${flipFirst} back, if you have not.`,
-    flipAfter && `After the turn, flip ${flipAfter} back.`,
-  ].filter(Boolean);
+  const flip = (words: string): ReactElement => (
+    <Text preset="tag" colour={colours.unweaving} numberOfLines={flipFirst && flipAfter ? 1 : 2}>
+      {words}
+    </Text>
+  );
   return (
     <View style={styles.line}>
+      {flipFirst && flip(`First flip ${flipFirst} back, unless that is done.`)}
       <Text preset="cell" colour={colours.unweaving} numberOfLines={1}>
         Take the weft out, then turn:
       </Text>
-      {flips.length > 0 && (
-        <Text preset="tag" colour={colours.unweaving} numberOfLines={2}>
-          {flips.join(' ')}
-        </Text>
-      )}
+      {flipAfter && flip(`Last, flip ${flipAfter} back.`)}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { colours, growth, space, TARGET } from '@/shared/theme/tokens';
 import { packsToBalance, packsTwistedByBalancing } from '@/shared/weaving/balance';
-import { isRed, type Forecast } from '@/shared/weaving/forecast';
+import { type Forecast } from '@/shared/weaving/forecast';
 import { clamp } from '@/shared/weaving/lists';
 import type { Design } from '@/shared/weaving/types';
 import { footerHeading, twistStatus } from '@/shared/words/editorTwist';
@@ -76,7 +76,7 @@ export function TwistFooter(props: Props): ReactElement {
           <View style={styles.title}>{heading}</View>
         )}
         <Button
-          kind="plain"
+          kind={passing.length > 0 ? 'outlined' : 'plain'}
           title="Balance all packs"
           disabled={
             !onLoom && !planned && passing.length === 0 && packsToBalance(design).length === 0
@@ -102,7 +102,7 @@ export function TwistFooter(props: Props): ReactElement {
               hex={pack.displayHex}
               net={net}
               {...twistStatus(forecast, packIndex)}
-              urgent={isRed(packs[packIndex]) && packsTwistedByBalancing(design, pack) === 0}
+              harmful={net !== 0 && packsTwistedByBalancing(design, pack) > 0}
               top={packIndex * size}
               height={size}
               onOpen={onOpen}

@@ -17,8 +17,8 @@ interface Props {
   net: number;
   tone: Tone;
   text: string;
-  /** The pack is flagged, and Balance would twist no other. */
-  urgent: boolean;
+  /** Balance would twist other packs, so its button stands back. */
+  harmful: boolean;
   top: number;
   height: number;
   onOpen: (packId: string) => void;
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export const TwistRow = memo(function TwistRow(props: Props): ReactElement {
-  const { packId, name, hex, net, tone, text, urgent, top, height, onOpen, onBalance } = props;
+  const { packId, name, hex, net, tone, text, harmful, top, height, onOpen, onBalance } = props;
   const open = (): void => onOpen(packId);
   return (
     <View style={[styles.row, { top, height, backgroundColor: TONE_WASHES[tone] }]}>
@@ -61,7 +61,7 @@ export const TwistRow = memo(function TwistRow(props: Props): ReactElement {
       <Button
         title="Balance"
         name={`Balance ${name}`}
-        kind={urgent ? 'primary' : 'outlined'}
+        kind={harmful ? 'plain' : tone === 'danger' ? 'primary' : 'outlined'}
         disabled={net === 0}
         onPress={() => onBalance(packId)}
       />

@@ -30,6 +30,12 @@ export const textStyles = StyleSheet.create(
   ) as Record<Preset, TextStyle>,
 );
 
+/** As it is drawn at the reader's text size. */
+export function fontSizeOf(preset: Preset, textScale: number): number {
+  const [, size, , most] = PRESETS[preset];
+  return size * Math.min(textScale, most);
+}
+
 interface Props extends TextProps {
   preset?: Preset;
   colour?: string;

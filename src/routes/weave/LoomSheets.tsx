@@ -10,7 +10,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EntrySheet } from '@/components/ui/EntrySheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { readNumber } from '@/shared/input/numbers';
-import { changeWeave, changeWeaveUndoably, removeFromWeave } from '@/shared/store/weaveActions';
+import { changeWeaveUndoably, moveOnLoom, removeFromWeave } from '@/shared/store/weaveActions';
 import { LIMITS } from '@/shared/weaving/limits';
 import { cardsAfter, cardStepsAt, type PackState } from '@/shared/weaving/loom';
 import { goToPick, startAgain } from '@/shared/weaving/session';
@@ -78,7 +78,7 @@ export function LoomSheets(props: Props): ReactElement {
           confirm="Go"
           onConfirm={(to) => {
             close();
-            dispatch(changeWeave(band.id, (old) => goToPick(old, to)));
+            dispatch(moveOnLoom(band.id, (old) => goToPick(old, to)));
           }}
         />
       );

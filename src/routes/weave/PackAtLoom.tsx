@@ -27,7 +27,7 @@ interface Props {
 
 /** What a weaver can do about one pack's twist without leaving the loom. */
 export function PackAtLoom({ atLoom, state, marks, onDone }: Props): ReactElement {
-  const { band, session, ahead, newestPick } = atLoom;
+  const { band, session, ahead } = atLoom;
   const { pack, cardIds, cardNumbers } = state;
   const { reverseForMe } = band.design;
   const dispatch = useAppDispatch();
@@ -66,7 +66,6 @@ export function PackAtLoom({ atLoom, state, marks, onDone }: Props): ReactElemen
         turn={cardStepsAt(loom, trying.pick)[cardNumbers[0] - 1].turn}
         effect={effect}
         twist={twist}
-        newestPick={newestPick}
         asItIs={atLoom.loom.cloth}
         reversed={loom.cloth}
         onApply={() => {

@@ -7,7 +7,7 @@ import { ADVICE_HEIGHT, UnweavingAdvice, UnweavingLine } from '@/components/loom
 import { WovenBand } from '@/components/loom/WovenBand';
 import { Overlay } from '@/components/ui/Overlay';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { changeWeave, showLoom } from '@/shared/store/weaveActions';
+import { moveOnLoom, showLoom } from '@/shared/store/weaveActions';
 import { cardsAfter, unweavingStepsAt } from '@/shared/weaving/loom';
 import { chartPlaceAt } from '@/shared/weaving/rows';
 import { unweavePick } from '@/shared/weaving/session';
@@ -35,7 +35,7 @@ export function Unweaving({ band, session, loom, ahead, view, newestPick }: AtLo
         { title: 'Weave on', onPress: () => dispatch(showLoom(band.id, { unweaving: false })) },
         { title: 'Check my cards', onPress: () => setChecking(true) },
       ]}
-      main={{ title: 'It is out', onPress: () => dispatch(changeWeave(band.id, unweavePick)) }}
+      main={{ title: 'It is out', onPress: () => dispatch(moveOnLoom(band.id, unweavePick)) }}
       onView={(chosen) => dispatch(showLoom(band.id, { view: chosen }))}
       onBack={stack.goBack}
     >
@@ -49,7 +49,7 @@ export function Unweaving({ band, session, loom, ahead, view, newestPick }: AtLo
         notesHeight={ADVICE_HEIGHT}
         above={(adviceFits) => (
           <>
-            {adviceFits && <UnweavingAdvice nextPick={ahead.pick} />}
+            {adviceFits && <UnweavingAdvice pick={pick} />}
             <WovenBand cloth={loom.cloth} pick={pick} newestPick={newestPick} />
           </>
         )}

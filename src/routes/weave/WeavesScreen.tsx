@@ -22,7 +22,7 @@ const WeaveRow = memo(function WeaveRow({ bandId }: { bandId: string }) {
       <BandCard
         design={band.design}
         title={`Continue ${place}`}
-        lines={session.unweaving ? [name, 'You were unweaving'] : [name]}
+        lines={session.unweaving ? [name, 'Opens in Unweave, where you left it'] : [name]}
         onPress={openLoom}
       />
     );

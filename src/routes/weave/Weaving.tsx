@@ -7,11 +7,11 @@ import { WovenBand } from '@/components/loom/WovenBand';
 import { Overlay } from '@/components/ui/Overlay';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { changeSettings } from '@/shared/store/settingsSlice';
-import { changeWeave, finishWeave, showLoom } from '@/shared/store/weaveActions';
-import { cardsAfter, cardStepsAt, packStatesAt } from '@/shared/weaving/loom';
+import { finishWeave, moveOnLoom, showLoom } from '@/shared/store/weaveActions';
+import { cardNumbersWhere, cardsAfter, cardStepsAt, packStatesAt } from '@/shared/weaving/loom';
 import { chartPlaceAt } from '@/shared/weaving/rows';
 import { moveBy } from '@/shared/weaving/session';
-import { cardsToFlip, turnsByCard } from '@/shared/words/loomWords';
+import { turnsByCard } from '@/shared/words/loomWords';
 import { packLabels } from '@/shared/words/packLabels';
 import { useStack } from '../navigation';
 import { useAppDispatch } from '../storeHooks';
@@ -30,7 +30,7 @@ export function Weaving(atLoom: AtLoom): ReactElement {
     stack.popTo('Tabs', { screen: 'Weave' });
     dispatch(finishWeave(band.id));
   };
-  const move = (picks: number): void => dispatch(changeWeave(band.id, (old) => moveBy(old, picks)));
+  const move = (picks: number): void => dispatch(moveOnLoom(band.id, (old) => moveBy(old, picks)));
   const turnBand = (): void =>
     dispatch(changeSettings({ newestPick: newestPick === 'top' ? 'bottom' : 'top' }));
 
@@ -84,7 +84,7 @@ export function Weaving(atLoom: AtLoom): ReactElement {
             pick={pick}
             states={states}
             labels={packLabels(band.design.packs)}
-            toFlip={cardsToFlip(steps)}
+            toFlip={cardNumbersWhere(steps, ({ flips }) => flips)}
             note={notesFit ? undefined : notes[0]?.headline}
             byCard={view === 'card'}
             onOpen={setSheet}

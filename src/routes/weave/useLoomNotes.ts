@@ -6,8 +6,8 @@ import {
 } from '@/shared/store/weaveActions';
 import { patternChangeOf } from '@/shared/weaving/patternChange';
 import { turnAfresh, weaveAnotherRepeat } from '@/shared/weaving/session';
-import { hasOlderTurning } from '@/shared/weaving/stretches';
-import { changePhrase } from '@/shared/words/changeWords';
+import { olderPicksFrom } from '@/shared/weaving/stretches';
+import { changePhrase, olderPicksPhrase } from '@/shared/words/changeWords';
 import { useAppDispatch } from '../storeHooks';
 import type { AtLoom } from './useLoom';
 
@@ -36,10 +36,12 @@ export function useLoomNotes(
       caution: true,
       actions: change === 'unknown' ? [keep] : [undo, keep],
     });
-  } else if (hasOlderTurning(session.history, pick)) {
+  }
+  const older = olderPicksFrom(session.history, pick);
+  if (older) {
     const done = `The new turning applies from pick ${pick}.`;
     notes.push({
-      headline: 'This pick was woven to an older turning',
+      headline: olderPicksPhrase(older, pick),
       actions: [
         {
           title: 'Use the new turning from here',

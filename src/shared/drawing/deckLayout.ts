@@ -1,37 +1,12 @@
 import { range } from '../weaving/lists';
 import type { Card } from '../weaving/types';
 import { turnsByCard } from '../words/loomWords';
+import { emsOf, linesOf } from './lines';
 
 export const LINE_HEIGHT = 1.25;
 
-// Noto Sans SemiBold, in ems and rounded up. Lines are broken here, because a text engine would
-// also break them at the dash of a range.
-const LETTER = 0.62;
-const WIDTHS: Record<string, number> = { ',': 0.29, ' ': 0.27, '–': 0.51 };
-const DIGIT = 0.58;
-
-function emsOf(text: string): number {
-  let ems = 0;
-  for (const character of text) ems += WIDTHS[character] ?? (character <= '9' ? DIGIT : LETTER);
-  return ems;
-}
-
-function wrapped(lists: string[], ems: number): string[] {
-  return lists.flatMap((list) => {
-    const lines: string[] = [];
-    let used = Infinity;
-    for (const word of list.split(' ')) {
-      const wide = emsOf(word);
-      used += WIDTHS[' '] + wide;
-      if (used <= ems) lines[lines.length - 1] += ` ${word}`;
-      else {
-        lines.push(word);
-        used = wide;
-      }
-    }
-    return lines;
-  });
-}
+const wrapped = (lists: string[], ems: number): string[] =>
+  lists.flatMap((list) => linesOf(list, ems));
 
 const FONT_SIZES = [28, 24, 20, 17, 15, 13, 11];
 

@@ -8,8 +8,7 @@ import type { Mark, Stretch, WeaveHistory, WeaveSession } from '../weaving/weave
 import { readBand } from './bandRows';
 import type { Database } from './database';
 import { writeSession } from './sessionRows';
-import { storedHistory } from './storedHistory';
-import { parseSession } from './storedSession';
+import { parseSession, storedSession } from './storedSession';
 
 interface OldStretch {
   from: number;
@@ -141,7 +140,7 @@ function upgraded(row: OldRow, band: Band): WeaveSession {
     old.threading === design.cards.map(({ holes, slant }) => holes.join('') + slant).join() &&
     totalPicksOf(band, session) === row.total_picks;
   const lastWoven = unchanged ? lastWovenOf(band) : null;
-  return parseSession({ ...session, lastWoven, history: storedHistory(session.history) });
+  return parseSession(storedSession({ ...session, lastWoven }));
 }
 
 /** A weave that cannot be read is left as it is, and the others go ahead. */

@@ -1,7 +1,6 @@
 import type { WeaveSession } from '../weaving/weaveTypes';
 import type { Database } from './database';
-import { storedHistory } from './storedHistory';
-import { parseSession } from './storedSession';
+import { parseSession, storedSession } from './storedSession';
 
 /** `stored` is the session as the database is known to hold it. */
 export async function writeSession(
@@ -19,12 +18,13 @@ export async function writeSession(
     await database.runAsync(`UPDATE sessions SET ${setPlace} WHERE band_id = ?1`, place);
     return;
   }
+  const whole = storedSession(session);
   await database.runAsync(
     `INSERT INTO sessions
        (band_id, current_pick, total_picks, updated_at, unweaving, view, history, last_woven)
      VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
      ON CONFLICT DO UPDATE SET ${setPlace}, history = ?7, last_woven = ?8`,
-    [...place, JSON.stringify(storedHistory(history)), JSON.stringify(lastWoven)],
+    [...place, JSON.stringify(whole.history), JSON.stringify(whole.lastWoven)],
   );
 }
 

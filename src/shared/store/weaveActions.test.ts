@@ -10,6 +10,7 @@ import { SimpleLoom } from '../../../testing/simpleLoom';
 import { picksShown, reversePack, untwistPack } from '../../../testing/weaves';
 import { range } from '../weaving/lists';
 import { loomOf, unweavingStepsAt } from '../weaving/loom';
+import { patternChangeOf } from '../weaving/patternChange';
 import { setReverseForMe } from '../weaving/plan';
 import { firstPickOfNextRepeat } from '../weaving/rows';
 import * as weave from '../weaving/session';
@@ -119,6 +120,20 @@ async function bothLooms(seed) {
   ];
 
   return {
+    /** Edits, goes back and comes on again without passing the pick, and takes it all back. */
+    async strayAndUndo() {
+      dispatch(actions.changeWeave('band', (old) => ({ ...old })));
+      const pick = place();
+      for (let round = 0; round < 3; round++) {
+        edit();
+        dispatch(actions.moveOnLoom('band', (old) => weave.moveBy(old, -1 - random(5))));
+        if (random(2)) await restart();
+      }
+      const stillOffered = patternChangeOf(stored(), band()) !== null;
+      dispatch(actions.undoChangeSinceWoven('band'));
+      dispatch(actions.moveOnLoom('band', (old) => weave.goToPick(old, pick)));
+      return stillOffered;
+    },
     step: () => steps[random(steps.length)](),
     /** Opening the loom shows the edits without making them part of the weave. */
     look() {
@@ -144,6 +159,25 @@ it('agrees with cards that really turn, through any mix of what a weaver can do'
       expect(shown[wrong], `${where}, pick ${wrong + 1} on ${pick}`).toEqual(expected[wrong]);
     }
   }
+});
+
+it('leaves no trace of edits that are undone before a pick is woven to them', async () => {
+  let offered = 0;
+  for (const seed of seeds(40)) {
+    const looms = await bothLooms(seed + 2000);
+    for (let steps = 20; steps > 0; steps--) await looms.step();
+    const before = looms.look();
+    const wasOffered = await looms.strayAndUndo();
+    // On swivels is no change to the pattern, so it is not undone.
+    const swivels = ({ band }) => band.design.packs.map(({ onSwivels }) => onSwivels).join();
+    if (!wasOffered || swivels(before) !== swivels(looms.look())) continue;
+    offered++;
+    const [was, is] = [before, looms.look()].map(({ band, session }) =>
+      picksShown(band, session, before.pick + 40),
+    );
+    expect(is, `seed ${seed}`).toEqual(was);
+  }
+  expect(offered).toBeGreaterThan(20);
 });
 
 it('guides the cards back to how they were threaded, by unweaving', async () => {

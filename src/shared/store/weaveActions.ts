@@ -1,4 +1,5 @@
 import { removeMark } from '../weaving/marks';
+import { afterMove } from '../weaving/moves';
 import { resumeSession, startSession } from '../weaving/session';
 import type { Band } from '../weaving/types';
 import type { WeaveSession } from '../weaving/weaveTypes';
@@ -39,6 +40,19 @@ export function changeWeave(bandId: string, change: WeaveChange): Thunk {
     const resumed = resumeSession(stored, band, settings.twistLimit);
     const session = change(resumed, band, settings.twistLimit);
     if (session !== resumed) dispatch(putSession(session));
+  };
+}
+
+/** For a change of place alone, which leaves an edit open to be taken back until it is woven. */
+export function moveOnLoom(bandId: string, move: (session: WeaveSession) => WeaveSession): Thunk {
+  return (dispatch, getState) => {
+    const stored = getState().library.sessions[bandId];
+    dispatch(
+      changeWeave(bandId, (resumed, band) => {
+        const moved = move(resumed);
+        return moved === resumed ? resumed : afterMove(stored!, resumed, moved, band);
+      }),
+    );
   };
 }
 

@@ -1,17 +1,29 @@
 import { expect, it } from 'vitest';
 import { bandTurning } from '../../../testing/bands';
+import { openNodeRepository } from '../../../testing/nodeDatabase';
 import { openedStore } from '../../../testing/openedStore';
 import { randomWeave, seeds, withPlan } from '../../../testing/randomWeaves';
-import { packsShown, picksShown, reversePack, untwistPack } from '../../../testing/weaves';
+import { packsShown, picksShown, reversePack, untwistPack, weaveAt } from '../../../testing/weaves';
 import { balanceKeepingPattern, balancePack } from '../weaving/balance';
 import { removeCard } from '../weaving/cardEdits';
 import { addPack, assignCard, setOnSwivels } from '../weaving/packEdits';
-import { flipTurn } from '../weaving/pickEdits';
+import { patternChangeOf } from '../weaving/patternChange';
+import { deletePick, flipTurn } from '../weaving/pickEdits';
+import { setReverseForMe } from '../weaving/plan';
+import { chartPlaceAt } from '../weaving/rows';
 import { goToPick, moveBy, placeOf, resumeSession, unweavePick } from '../weaving/session';
-import { hasOlderTurning } from '../weaving/stretches';
-import { changeBand } from './bandActions';
+import { olderPicksFrom } from '../weaving/stretches';
+import { olderPicksPhrase } from '../words/changeWords';
+import { changeBand, loadBand } from './bandActions';
 import { editDesign, undo } from './editActions';
-import { changeWeave, finishWeave, switchAtLoom } from './weaveActions';
+import { openStore } from './store';
+import {
+  changeWeave,
+  finishWeave,
+  moveOnLoom,
+  switchAtLoom,
+  undoChangeSinceWoven,
+} from './weaveActions';
 
 async function atLoom(start) {
   const { dispatch, shown } = await openedStore(start);
@@ -24,7 +36,7 @@ async function atLoom(start) {
     band,
     session,
     change,
-    goTo: (pick) => change((old) => goToPick(old, pick)),
+    goTo: (pick) => dispatch(moveOnLoom('band', (old) => goToPick(old, pick))),
     edit: (edit) => dispatch(editDesign('band', edit)),
     setLength: (lengthCm) => dispatch(changeBand('band', { warp: { ...band().warp, lengthCm } })),
     packs: () => packsShown(band(), session()),
@@ -76,7 +88,7 @@ it('has pick 40 as it was after a jump to before an edit and back', async () => 
   loom.goTo(40);
   const before = loom.picks(48);
   loom.goTo(4);
-  expect(hasOlderTurning(loom.session().history, 4)).toBe(true);
+  expect(olderPicksFrom(loom.session().history, 4)).toMatchObject({ from: 1, until: 36 });
   loom.goTo(40);
   expect(loom.packs()).toMatchObject([{ twist: 40, alert: { kind: 'staying' } }]);
   expect(loom.picks(48)).toEqual(before);
@@ -132,4 +144,45 @@ it('lets no sequence of moves change what any pick shows', () => {
     for (let count = 0; count < 20; count++) session = open(moves[random(3)](session));
     expect(JSON.stringify(picksShown(band, session, 120)) === before, `seed ${seed}`).toBe(true);
   }
+});
+
+it('can take an edit back after Back or Unweave, until a pick is woven to it', async () => {
+  const band = bandTurning('FFFFFFFF');
+  const repository = await openNodeRepository();
+  await repository.saveBand(band);
+  await repository.saveSession(weaveAt(band, 23));
+  const reopened = async () => {
+    await new Promise((saved) => setTimeout(saved));
+    const store = await openStore(repository);
+    await store.dispatch(loadBand('band'));
+    const now = () => [store.getState().library.sessions.band, store.getState().library.bands.band];
+    const move = (picks) => store.dispatch(moveOnLoom('band', (old) => moveBy(old, picks)));
+    return { dispatch: store.dispatch, now, move };
+  };
+  // Row 7 goes, so the edit puts the weaver on row 1.
+  const shorten = editDesign('band', (design) => deletePick(deletePick(design, 0), 0));
+
+  let app = await reopened();
+  app.dispatch(shorten);
+  [-1, -1, 1, 1].forEach(app.move);
+  app = await reopened();
+  expect(patternChangeOf(...app.now())).toMatchObject({ rows: { was: 8, is: 6 } });
+  app.dispatch(undoChangeSinceWoven('band'));
+  expect(resumeSession(...app.now(), 4).history).toEqual(weaveAt(band).history);
+
+  app.dispatch(shorten);
+  app.move(1);
+  expect(patternChangeOf(...app.now())).toBeNull();
+  expect(chartPlaceAt(app.now()[0].history, 23)).toMatchObject({ row: 1, rows: 6 });
+});
+
+it('warns of a plan that lies ahead, though it has since been switched off', () => {
+  const band = bandTurning('FFFF');
+  const planned = { ...band, design: setReverseForMe(band.design, 'turning') };
+  const on = resumeSession(weaveAt(band, 17), planned, 4);
+  const { history } = resumeSession(goToPick(on, 21), band, 4);
+  expect(olderPicksPhrase(olderPicksFrom(history, 10), 10)).toBe(
+    'From pick 17, the band was woven with Reverse for me set differently',
+  );
+  expect(olderPicksFrom(history, 21)).toBeUndefined();
 });

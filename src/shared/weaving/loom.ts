@@ -121,15 +121,18 @@ const AS_WRITTEN: Way = { reversed: false, flipped: false, backwards: false };
 
 function turnRoundBetween(before: Way, after: Way): TurnRound['by'] | undefined {
   if (before.flipped !== after.flipped) return 'flip';
-  if (before.backwards !== after.backwards) return 'pattern';
-  return before.reversed !== after.reversed ? 'reversal' : undefined;
+  const pattern = before.backwards !== after.backwards;
+  // Both on one pick cancel out.
+  if (pattern === (before.reversed !== after.reversed)) return undefined;
+  return pattern ? 'pattern' : 'reversal';
 }
 
 export function nextTurnRound(lane: Lane, { pick, lastPick }: Ahead): TurnRound | null {
-  const way = pick > 1 ? lane.legAt(pick - 1) : AS_WRITTEN;
+  let way = pick > 1 ? lane.legAt(pick - 1) : AS_WRITTEN;
   for (const leg of lane.legsBetween(pick, lastPick)) {
     const by = turnRoundBetween(way, leg);
     if (by) return { pick: leg.from, by };
+    way = leg;
   }
   return null;
 }

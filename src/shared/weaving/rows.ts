@@ -11,7 +11,7 @@ export interface ChartPlace {
   backwards: boolean;
 }
 
-export function stretchAt({ stretches }: WeaveHistory, pick: number): Stretch {
+function stretchAt({ stretches }: WeaveHistory, pick: number): Stretch {
   return stretches[indexAtPick(stretches, pick)];
 }
 

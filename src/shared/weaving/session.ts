@@ -43,6 +43,10 @@ export function lastWovenOf({ design, warp: { lengthCm, picksPerCm } }: Band): L
   return { design, lengthCm, picksPerCm };
 }
 
+function isSameLength({ lengthCm, picksPerCm }: LastWoven, { warp }: Band): boolean {
+  return lengthCm === warp.lengthCm && picksPerCm === warp.picksPerCm;
+}
+
 export function startSession(band: Band, limitTurns: number, now: string): WeaveSession {
   return {
     bandId: band.id,
@@ -61,18 +65,18 @@ export function startSession(band: Band, limitTurns: number, now: string): Weave
  * so an edit that is taken back, or a length that is half typed, leaves no trace.
  */
 export function resumeSession(session: WeaveSession, band: Band, limitTurns: number): WeaveSession {
-  const { design, warp } = band;
+  const { design } = band;
   const { currentPick, lastWoven } = session;
   const extension = extensionFor(session, band);
-  let { history } = session;
+  const unedited = lastWoven?.beforeEdit?.history;
+  const follows = (past: WeaveHistory): boolean => followsDesign(past, design, limitTurns);
+  const takenBack = unedited && !follows(session.history) && follows(unedited);
+  let history = takenBack ? unedited : session.history;
   if (extension !== history.extension) history = { ...history, extension };
-  if (!followsDesign(history, design, limitTurns)) {
+  if (!follows(history)) {
     history = followDesignFrom(history, design, currentPick, limitTurns);
   }
-  const sameBand =
-    lastWoven?.design === design &&
-    lastWoven.lengthCm === warp.lengthCm &&
-    lastWoven.picksPerCm === warp.picksPerCm;
+  const sameBand = lastWoven?.design === design && isSameLength(lastWoven, band) && !unedited;
   return {
     ...session,
     totalPicks: totalWith(band, extension),

@@ -1,7 +1,8 @@
 import { coursesOf, lanesOf, zerosOf } from './lanes';
+import { cachedBy } from './lists';
 import { withPastForNewCards } from './newCards';
 import { makePlan, planFitsPacks, planIsAsAsked, type Standing } from './plan';
-import { setOffFrom, stretchAt } from './rows';
+import { setOffFrom } from './rows';
 import { picksPerRepeat } from './turns';
 import type { Design, Pack } from './types';
 import type { Mark, Stretch, WeaveHistory } from './weaveTypes';
@@ -67,18 +68,33 @@ export function followsDesign(history: WeaveHistory, design: Design, limitTurns:
   );
 }
 
-/** Whether some card was given another turning at this pick than it has today. */
-export function hasOlderTurning(history: WeaveHistory, pick: number): boolean {
-  const then = stretchAt(history, pick);
-  const now = history.stretches[history.stretches.length - 1];
+/** Picks that were woven to another turning than today's, or with Reverse for me set otherwise. */
+export interface OlderPicks {
+  from: number;
+  until: number;
+  planAlone: boolean;
+}
+
+const olderPicksOf = cachedBy((stretches: Stretch[]): OlderPicks[] => {
+  const now = stretches[stretches.length - 1];
+  const cardIds = Object.keys(now.packIdByCard);
   const turnsIn = ({ packs, packIdByCard }: Stretch, cardId: string): string | undefined =>
     packs[packIdByCard[cardId]]?.turns;
-  return (
-    then !== now &&
-    (then.plan?.way !== now.plan?.way ||
-      then.plan?.limitTurns !== now.plan?.limitTurns ||
-      Object.keys(now.packIdByCard).some((id) => turnsIn(then, id) !== turnsIn(now, id)))
-  );
+  return stretches.slice(0, -1).flatMap((then, index) => {
+    const until = stretches[index + 1].from - 1;
+    const planAlone = cardIds.every((id) => turnsIn(then, id) === turnsIn(now, id));
+    const samePlan =
+      then.plan?.way === now.plan?.way && then.plan?.limitTurns === now.plan?.limitTurns;
+    return until < then.from || (planAlone && samePlan)
+      ? []
+      : { from: then.from, until, planAlone };
+  });
+});
+
+/** The first such picks that this one is among, or that lie ahead of it. */
+export function olderPicksFrom({ stretches }: WeaveHistory, pick: number): OlderPicks | undefined {
+  if (pick >= stretches[stretches.length - 1].from) return undefined;
+  return olderPicksOf(stretches).find(({ until }) => until >= pick);
 }
 
 export function isPendingReversal(mark: Mark, pick: number): boolean {

@@ -81,6 +81,8 @@ export type LoomView = 'card' | 'pack';
 
 export interface LastWoven extends Pick<WarpInput, 'lengthCm' | 'picksPerCm'> {
   design: Design;
+  /** The weave before an edit that the weaver has gone back from, but not yet woven to. */
+  beforeEdit?: { pick: number; history: WeaveHistory };
 }
 
 export interface WeaveSession {

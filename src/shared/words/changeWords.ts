@@ -1,4 +1,5 @@
 import type { PatternChange } from '../weaving/patternChange';
+import type { OlderPicks } from '../weaving/stretches';
 import { cardsPhrase, counted } from './counts';
 
 const REVERSE_FOR_ME = {
@@ -16,6 +17,11 @@ const ofCards = (what: string, cardNumbers: number[]): string | false =>
 function totalPhrase({ was, is }: NonNullable<PatternChange['total']>): string {
   if (is === null) return 'The band no longer has a length.';
   return `The band now ends at pick ${is}${was === null ? '' : `, not ${was}`}.`;
+}
+
+export function olderPicksPhrase({ from, planAlone }: OlderPicks, pick: number): string {
+  const which = from <= pick ? 'This pick was' : `From pick ${from}, the band was`;
+  return `${which} woven ${planAlone ? 'with Reverse for me set differently' : 'to an older turning'}`;
 }
 
 /** What changed, in a sentence for each kind of change. */
