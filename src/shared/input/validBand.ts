@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { isWithin, LIMITS, Refusal, type Range } from '../weaving/limits';
 import { cachedBy } from '../weaving/lists';
-import { HOLES } from '../weaving/stitches';
+import { EMPTY_HOLE, HOLES } from '../weaving/stitches';
 import type { Band, Card, Colour, Design, Pack } from '../weaving/types';
 import { counted } from '../words/counts';
 import { warpFields } from './warpFields';
@@ -75,7 +75,9 @@ const checkedUses = cachedBy((cards: Card[]) => {
     if (holes.length !== HOLES.length) {
       refuse(`Card ${cardNumber} has ${counted(holes.length, 'hole')}, not ${HOLES.length}.`);
     }
-    for (const colourId of holes) colours.set(colourId, cardNumber);
+    const threads = holes.filter((colourId) => colourId !== EMPTY_HOLE);
+    if (threads.length === 0) refuse(`Card ${cardNumber} needs at least one thread.`);
+    for (const colourId of threads) colours.set(colourId, cardNumber);
     packs.set(packId, cardNumber);
   });
   return { colours, packs };

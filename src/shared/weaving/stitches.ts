@@ -4,6 +4,9 @@ import type { Card, Colour, Design, Slant } from './types';
 
 export const HOLES = ['A', 'B', 'C', 'D'];
 
+/** In a card's holes, in place of a colour's id. No colour can have it as its own. */
+export const EMPTY_HOLE = '(empty)';
+
 export type Angle = '/' | '\\';
 
 /** A threaded warp and how each of its cards turns: all that is needed to draw a band. */
@@ -41,7 +44,7 @@ export function otherSlant(slant: Slant): Slant {
 
 /** Such a card shows the same colour whichever way it turns. */
 export function isOneColour({ holes }: Card): boolean {
-  return holes.every((hole) => hole === holes[0]);
+  return holes.every((hole) => hole === holes[0] && hole !== EMPTY_HOLE);
 }
 
 export const clothOf = cachedBy((design: Design): Cloth => ({

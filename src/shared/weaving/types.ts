@@ -9,7 +9,7 @@ export interface Colour {
 
 export interface Card {
   id: string;
-  /** Colour ids in holes A to D. */
+  /** Colour ids in holes A to D, or `EMPTY_HOLE`. */
   holes: string[];
   slant: Slant;
   packId: string;
