@@ -17,7 +17,8 @@ const TOURS = {
   tabs: [
     [],
     ['New band', 'Create'],
-    ['Cancel', 'Options for Test'],
+    ['Start from an example'],
+    ['Cancel', 'Cancel', 'Options for Test'],
     ['Rename'],
     ['Cancel', 'Weave'],
     ['Settings'],
@@ -67,7 +68,7 @@ test('the core job works on a small phone with text at twice the size', async ({
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await app.open();
-  await expect(app.text('Thread the cards')).toHaveCSS('font-size', '32px');
+  await expect(app.text('Design a tablet-woven band')).toHaveCSS('font-size', '32px');
   await app.createBand('A band with a long name, such as people really give them', 12);
   await app.tap('Card 2 hole B', 'Card 2 pack', 'New pack', 'Done', 'Turning');
   await app.tapTimes('Add pick', 19);

@@ -8,8 +8,16 @@ import { creaseOf, sheenOf } from '@/shared/drawing/shades';
 const CREASES_FROM = 4.8;
 const SHEEN_FROM = 7;
 
-/** The inside of an Svg whose viewBox is the scene. `cell` is a card's width on the screen. */
-export function SceneLayers({ scene, cell }: { scene: Scene; cell: number }): ReactElement {
+interface Props {
+  scene: Scene;
+  /** A card's width on the screen. */
+  cell: number;
+  /** Outlines the stitches however narrow they are. */
+  creased?: boolean;
+}
+
+/** The inside of an Svg whose viewBox is the scene. */
+export function SceneLayers({ scene, cell, creased }: Props): ReactElement {
   return (
     <>
       {scene.layers.map(({ hex, floats }, index) => (
@@ -17,7 +25,7 @@ export function SceneLayers({ scene, cell }: { scene: Scene; cell: number }): Re
           <Path
             d={floatsPath(floats)}
             fill={hex}
-            stroke={cell >= CREASES_FROM ? creaseOf(hex) : undefined}
+            stroke={creased || cell >= CREASES_FROM ? creaseOf(hex) : undefined}
             strokeWidth={CREASE_WIDTH}
             strokeLinejoin="bevel"
           />

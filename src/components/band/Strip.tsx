@@ -29,10 +29,11 @@ interface Props {
   /** Whether the band goes on after the last pick, so that the next stitches reach in. */
   continues: boolean;
   cell: number;
+  creased?: boolean;
 }
 
 export const Strip = memo(function Strip(props: Props): ReactElement {
-  const { cloth, first, last, continues, cell } = props;
+  const { cloth, first, last, continues, cell, creased } = props;
   const scene = bandScene(cloth, first, last, continues ? last + 1 : last);
   return (
     // The view has the size, because on a phone an Svg cuts its own down to whole points.
@@ -46,7 +47,7 @@ export const Strip = memo(function Strip(props: Props): ReactElement {
         viewBox={`0 0 ${scene.width} ${scene.height}`}
         preserveAspectRatio="none"
       >
-        <SceneLayers scene={scene} cell={cell} />
+        <SceneLayers scene={scene} cell={cell} creased={creased} />
       </Svg>
     </View>
   );

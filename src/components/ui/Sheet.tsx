@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
-  /** The sheet's one action. A sheet with an action offers Cancel, and any other offers Done. */
+  /** The sheet's one action. A sheet with this or `onCancel` offers Cancel, and any other Done. */
   action?: ReactNode;
   /** A tap outside then only puts the keyboard away, so typed text is not lost. */
   hasFields?: boolean;
@@ -27,7 +27,7 @@ export function Sheet(props: Props): ReactElement {
   // A browser ends the long press that opened a sheet with a click on whatever is now under it.
   const touched = useRef(false);
   useShieldOnChange(title);
-  const leave = { title: action ? 'Cancel' : 'Done', onPress: onCancel ?? close };
+  const leave = { title: action || onCancel ? 'Cancel' : 'Done', onPress: onCancel ?? close };
   return (
     <>
       <Pressable

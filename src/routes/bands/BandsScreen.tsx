@@ -1,25 +1,36 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BandList } from '@/components/band/BandList';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
-import { createBand } from '@/shared/store/bandActions';
+import type { Draft } from '@/shared/examples/drafting';
+import { createBand, createFromExample } from '@/shared/store/bandActions';
 import { selectBandIds } from '@/shared/store/selectors';
+import { space } from '@/shared/theme/tokens';
 import { useStack } from '../navigation';
 import { useAppDispatch, useSelectorInFront } from '../storeHooks';
 import { BandMenu } from './BandMenu';
 import { BandRow } from './BandRow';
+import { ExampleSheet } from './ExampleSheet';
 import { NewBandSheet } from './NewBandSheet';
 
 export function BandsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const stack = useStack();
   const bandIds = useSelectorInFront(selectBandIds);
-  const [creating, setCreating] = useState(false);
+  const [sheet, setSheet] = useState<'new' | 'examples' | null>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
+  const close = (): void => setSheet(null);
+  const edit = (bandId: string): void => {
+    close();
+    stack.navigate('Editor', { bandId });
+  };
+  const editExample = (example: Draft, name?: string): void =>
+    edit(dispatch(createFromExample(example, name)));
   const newBand = (
-    <Button kind="primary" icon="plus" title="New band" onPress={() => setCreating(true)} />
+    <Button kind="primary" icon="plus" title="New band" onPress={() => setSheet('new')} />
   );
 
   return (
@@ -33,22 +44,29 @@ export function BandsScreen(): ReactElement {
         <Message
           icon="band"
           title="No bands yet"
-          text="Thread the cards, write the turning, then weave it pick by pick."
+          text="Design a tablet-woven band, then weave it pick by pick."
         >
-          {newBand}
+          <View style={styles.waysIn}>
+            {newBand}
+            <Button title="Start from an example" onPress={() => setSheet('examples')} />
+          </View>
         </Message>
       )}
-      {creating && (
-        <Overlay onClose={() => setCreating(false)}>
-          <NewBandSheet
-            onCreate={(name, cards, hexes) => {
-              setCreating(false);
-              stack.navigate('Editor', { bandId: dispatch(createBand(name, cards, hexes)) });
-            }}
-          />
+      {sheet && (
+        <Overlay onClose={close}>
+          {sheet === 'new' ? (
+            <NewBandSheet
+              onCreate={(name, cards, hexes) => edit(dispatch(createBand(name, cards, hexes)))}
+              onExample={editExample}
+            />
+          ) : (
+            <ExampleSheet onChoose={editExample} onCancel={close} />
+          )}
         </Overlay>
       )}
       {menuFor !== null && <BandMenu bandId={menuFor} onClose={() => setMenuFor(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ waysIn: { gap: space.s, marginTop: space.s } });

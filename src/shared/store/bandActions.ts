@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { designOf, type Draft } from '../examples/drafting';
 import { keptAs } from '../failures/failureLog';
 import { copyName } from '../input/copyName';
 import { newDesign } from '../weaving/newDesign';
@@ -47,11 +48,17 @@ export function loadBand(id: string): Thunk<Promise<Band | undefined>> {
   };
 }
 
+function startBand(name: string, design: Design): Thunk<string> {
+  return (dispatch, getState) =>
+    dispatch(addBand(name, design, newWarp(getState().settings.defaultTakeUp)));
+}
+
 export function createBand(name: string, cardCount: number, hexes: string[]): Thunk<string> {
-  return (dispatch, getState) => {
-    const warp = newWarp(getState().settings.defaultTakeUp);
-    return dispatch(addBand(name, newDesign(cardCount, hexes, newId), warp));
-  };
+  return startBand(name, newDesign(cardCount, hexes, newId));
+}
+
+export function createFromExample(example: Draft, name = example.name): Thunk<string> {
+  return startBand(name, designOf(example, newId));
 }
 
 export function duplicateBand({ name, design, warp }: Band): Thunk<string> {
