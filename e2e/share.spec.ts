@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
+import { pictureLayout } from '../src/shared/drawing/pictureLayout';
+import { range } from '../src/shared/weaving/lists';
 import { bandTurning, LARGEST, randomBand } from '../testing/bands';
 import { picturesIn, repeatIn, wovenRepeat } from '../testing/pdfDrawing';
 import { pdfPages } from '../testing/pdfPages';
 import { renamed } from '../testing/pdfTools';
+import { SimpleLoom } from '../testing/simpleLoom';
 import { expect, test } from './app';
 
 async function shared(app, kind) {
@@ -14,6 +17,21 @@ async function shared(app, kind) {
 
 const sizeOf = (png) => [png.readUInt32BE(16), png.readUInt32BE(20)];
 
+function hexesAt(page, png, points) {
+  return page.evaluate(
+    async ([base64, points]) => {
+      const image = await createImageBitmap(new Blob([Uint8Array.fromBase64(base64)]));
+      const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d', {
+        willReadFrequently: true,
+      });
+      canvas.drawImage(image, 0, 0);
+      const hexAt = (x, y) => new Uint8Array(canvas.getImageData(x, y, 1, 1).data).toHex();
+      return points.map(([x, y]) => `#${hexAt(x, y).slice(0, 6).toUpperCase()}`);
+    },
+    [png.toString('base64'), points],
+  );
+}
+
 test('check 10: Picture gives a PNG of one repeat, and backing out changes nothing', async ({
   app,
 }) => {
@@ -23,13 +41,11 @@ test('check 10: Picture gives a PNG of one repeat, and backing out changes nothi
   const { name, bytes } = await shared(app, 'Picture');
   expect(name).toBe('Test.png');
   expect(sizeOf(bytes)).toEqual([2 * 60, 4 * 72]);
-  const goingUp = await app.page.evaluate(async (base64) => {
-    const image = await createImageBitmap(new Blob([Uint8Array.fromBase64(base64)]));
-    const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
-    canvas.drawImage(image, 0, 0);
-    const hexAt = (y) => new Uint8Array(canvas.getImageData(14, y, 1, 1).data).toHex().slice(0, 6);
-    return [3, 2, 1, 0].map((row) => `#${hexAt(row * 72 + 36).toUpperCase()}`);
-  }, bytes.toString('base64'));
+  const goingUp = await hexesAt(
+    app.page,
+    bytes,
+    [3, 2, 1, 0].map((row) => [14, row * 72 + 36]),
+  );
   expect(goingUp).toEqual([1, 2, 3, 0].map((hole) => band.design.palette[hole].hex));
   await expect(app.text('Could not create file')).toHaveCount(0);
   expect((await app.stored()).bands).toEqual([band]);
@@ -79,7 +95,26 @@ test('closing the sheet while it works shares nothing', async ({ app, page }) =>
 
 test('the picture of the largest band is capped', async ({ app }) => {
   await app.edit(randomBand(1, LARGEST), 'Preview');
-  expect(sizeOf((await shared(app, 'Picture')).bytes)).toEqual([666, 4000]);
+  expect(sizeOf((await shared(app, 'Picture')).bytes)).toEqual([2400, 3420]);
+});
+
+test('the picture of a very long repeat has every stitch, in columns', async ({ app }) => {
+  const band = randomBand(2, { cards: 8, packs: 3, picks: 395 });
+  await app.edit(band, 'Preview');
+  const { bytes } = await shared(app, 'Picture');
+  // Left of each stitch's centre, clear of its line of light.
+  const points = pictureLayout(8, 395).columns.flatMap(({ first, last, box }) =>
+    range(0, last - first).flatMap((row) =>
+      range(0, 7).map((card) => [
+        box.x + ((card + 0.14) * box.width) / 8,
+        box.y + box.height * (1 - (row + 0.5) / (last - first + 1)),
+      ]),
+    ),
+  );
+  const hexes = band.design.palette.map(({ hex }) => hex);
+  const woven = new SimpleLoom(band.design).shown(395).map(({ colours }) => colours);
+  const drawn = (await hexesAt(app.page, bytes, points)).map((hex) => hexes.indexOf(hex));
+  expect(drawn.join('')).toBe(woven.join(''));
 });
 
 test('a file that cannot be made gets a toast, and can be tried again', async ({ app, page }) => {

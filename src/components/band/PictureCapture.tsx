@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { ClipPath, G, Rect, Text } from 'react-native-svg';
+import { pictureLayout, type PictureColumn } from '@/shared/drawing/pictureLayout';
 import { bandScene, CELL } from '@/shared/drawing/scene';
 import { files } from '@/shared/platform/files';
 import { colours } from '@/shared/theme/tokens';
@@ -8,9 +9,6 @@ import { clothOf } from '@/shared/weaving/stitches';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { Design } from '@/shared/weaving/types';
 import { SceneLayers } from './SceneLayers';
-
-// In pixels. Phones hold the whole picture as one bitmap, and many cannot draw a longer one.
-const MOST = { card: 60, width: 2400, height: 4000 };
 
 interface Props {
   design: Design;
@@ -21,18 +19,31 @@ interface Props {
 /** One repeat at full size behind a small window: Android captures only a view that it has drawn. */
 export function PictureCapture({ design, onCaptured }: Props): ReactElement {
   const svg = useRef<Svg>(null);
-  const scene = bandScene(clothOf(design), 1, picksPerRepeat(design));
-  const scale = Math.min(
-    MOST.card / CELL.width,
-    MOST.width / scene.width,
-    MOST.height / scene.height,
-  );
-  const points = (length: number): number => Math.floor((length * scale) / PixelRatio.get());
-  const [width, height] = [points(scene.width), points(scene.height)];
+  const picks = picksPerRepeat(design);
+  const picture = pictureLayout(design.cards.length, picks);
+  const points = (pixels: number): number => Math.floor(pixels / PixelRatio.get());
+  const [width, height] = [points(picture.width), points(picture.height)];
   const captured = (length: number): number =>
     Math.round(files.captureLength(length * PixelRatio.get()));
   const capture = (): void =>
     svg.current?.toDataURL(onCaptured, { width: captured(width), height: captured(height) });
+
+  const drawn = ({ first, last, box }: PictureColumn): ReactElement => (
+    <G key={first}>
+      <ClipPath id={`picks${first}`}>
+        <Rect {...box} />
+      </ClipPath>
+      <Rect {...box} fill={colours.outline} />
+      <G clipPath={`url(#picks${first})`}>
+        <G transform={`translate(${box.x} ${box.y}) scale(${picture.scale})`}>
+          <SceneLayers
+            scene={bandScene(clothOf(design), first, last, picks)}
+            cell={CELL.width * picture.scale}
+          />
+        </G>
+      </G>
+    </G>
+  );
 
   return (
     <View aria-hidden style={styles.window}>
@@ -41,11 +52,17 @@ export function PictureCapture({ design, onCaptured }: Props): ReactElement {
           ref={svg}
           width={width}
           height={height}
-          viewBox={`0 0 ${scene.width} ${scene.height}`}
+          viewBox={`0 0 ${picture.width} ${picture.height}`}
           preserveAspectRatio="none"
         >
-          <Rect width={scene.width} height={scene.height} fill={colours.outline} />
-          <SceneLayers scene={scene} cell={CELL.width * scale} />
+          <Rect width={picture.width} height={picture.height} fill={colours.paper} />
+          {picture.columns.map(drawn)}
+          {picture.labels.map(({ text, ...place }) => (
+            // A browser cannot reach the app's fonts from a captured Svg.
+            <Text key={text} {...place} fontFamily="sans-serif" fill={colours.ink}>
+              {text}
+            </Text>
+          ))}
         </Svg>
       </View>
     </View>
