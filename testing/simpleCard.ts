@@ -13,7 +13,7 @@ export class SimpleCard {
     this.twist = 0;
   }
 
-  /** Gives the stitch: the thread that passed over the top, and how it lies. */
+  /** Gives the stitch: the threads that passed over the top and under it, and how they lie. */
   turn(turn) {
     const { topFar, topNear, lowNear, lowFar } = this.corners;
     this.corners =
@@ -22,7 +22,7 @@ export class SimpleCard {
         : { topFar: lowFar, topNear: topFar, lowNear: topNear, lowFar: lowNear };
     const angle = ANGLES[this.slant + turn];
     this.twist += angle === ANGLES[`${this.threadedSlant}F`] ? 1 : -1;
-    return { hole: turn === 'F' ? topNear : topFar, angle };
+    return { hole: turn === 'F' ? topNear : topFar, under: turn === 'F' ? lowFar : lowNear, angle };
   }
 
   /** Swings the card about its upright axis. */

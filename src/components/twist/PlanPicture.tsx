@@ -36,12 +36,7 @@ export function PlanPicture({ share, caption, ...band }: Props): ReactElement {
   const { width, height } = useScreen();
   return (
     <View style={layout.panel}>
-      <BandScroll
-        overview
-        {...band}
-        width={width - 2 * space.l - 2}
-        height={Math.round(height * share)}
-      />
+      <BandScroll {...band} width={width - 2 * space.l - 2} height={Math.round(height * share)} />
       <Text preset="caption" colour={colours.quiet} style={layout.centredText}>
         {caption}
       </Text>

@@ -9,23 +9,28 @@ import { Text } from './Text';
 interface Props {
   role: 'radio' | 'switch';
   title: string;
+  /** The accessible name, where the title is cut short to fit. */
+  name?: string;
   detail?: string;
   /** A line of its own under the detail. */
   note?: { text: string; colour: string };
+  /** For choices side by side, so that a title keeps to its own box. */
+  tight?: boolean;
   checked: boolean;
   onPress: () => void;
 }
 
 /** A row that is one of several, or simply on or off. */
-export function Choice({ role, title, detail, note, checked, onPress }: Props): ReactElement {
+export function Choice(props: Props): ReactElement {
+  const { role, title, name = title, detail, note, tight, checked, onPress } = props;
   return (
     <Tap
       role={role}
-      aria-label={title}
+      aria-label={name}
       aria-checked={checked}
       accessibilityHint={note ? `${detail} ${note.text}` : detail}
       onPress={onPress}
-      style={styles.choice}
+      style={[styles.choice, tight && styles.tight]}
     >
       <View style={[styles.box, role === 'radio' && styles.round, checked && styles.checked]}>
         {checked && <Icon name="check" size={16} colour={colours.paper} weight={3} />}
@@ -49,6 +54,7 @@ export function Choice({ role, title, detail, note, checked, onPress }: Props): 
 
 const styles = StyleSheet.create({
   choice: { ...layout.row, gap: space.m, minHeight: TARGET },
+  tight: { gap: 6 },
   words: { flexShrink: 1 },
   box: {
     ...layout.centre,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -8,9 +8,11 @@ interface Props {
   consequence: string;
   confirm: string;
   onConfirm: () => void;
+  children?: ReactNode;
 }
 
-export function ConfirmSheet({ question, consequence, confirm, onConfirm }: Props): ReactElement {
+export function ConfirmSheet(props: Props): ReactElement {
+  const { question, consequence, confirm, onConfirm, children } = props;
   return (
     <Sheet
       cancelLast
@@ -18,6 +20,7 @@ export function ConfirmSheet({ question, consequence, confirm, onConfirm }: Prop
       action={<Button kind="danger" title={confirm} onPress={onConfirm} />}
     >
       <Text>{consequence}</Text>
+      {children}
     </Sheet>
   );
 }

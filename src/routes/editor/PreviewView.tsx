@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BandScroll } from '@/components/band/BandScroll';
+import { ZoomableBand } from '@/components/band/ZoomableBand';
 import { FlagBanner } from '@/components/twist/FlagBanner';
 import { pictureSpan } from '@/components/twist/PlanPicture';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { layout, useHeight, useScreen } from '@/components/ui/layout';
+import { FailureDetails } from '@/components/ui/FailureDetails';
+import { layout } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
-import { Text } from '@/components/ui/Text';
+import { undersideOf } from '@/shared/drawing/underside';
+import { changeSettings } from '@/shared/store/settingsSlice';
 import { colours, space } from '@/shared/theme/tokens';
 import type { Forecast, Project } from '@/shared/weaving/forecast';
 import { range } from '@/shared/weaving/lists';
@@ -17,7 +19,7 @@ import { clothOf, repeatsUntilCardsAreBack } from '@/shared/weaving/stitches';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import { comingReversals } from '@/shared/weaving/twistAhead';
 import { useStack } from '../navigation';
-import { useAppSelector } from '../storeHooks';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useOpenLoom } from '../weave/useOpenLoom';
 import { ShareSheet } from './ShareSheet';
 
@@ -34,9 +36,13 @@ export function PreviewView({ project, forecast, onShowTwist }: Props): ReactEle
   const { passing, planned } = forecast;
   const stack = useStack();
   const openLoom = useOpenLoom(band.id);
-  const screen = useScreen();
-  const [height, onLayout] = useHeight(screen.height - 300);
-  const [shown, setShown] = useState<'repeat' | 'tiled' | 'woven'>('repeat');
+  const dispatch = useAppDispatch();
+  const {
+    previewLength: shown,
+    previewFace,
+    previewZoom,
+  } = useAppSelector((state) => state.settings);
+  const underside = previewFace === 'back';
   const [sheet, setSheet] = useState<'share' | 'overwrite' | null>(null);
   const placeUnreadable = useAppSelector(({ library }) => library.unreadable[band.id] === 'weave');
   const close = (): void => setSheet(null);
@@ -54,32 +60,44 @@ export function PreviewView({ project, forecast, onShowTwist }: Props): ReactEle
       };
   const caption = woven
     ? `With Reverse for me. ${reversals.length > 0 ? 'The pointers are reversals.' : 'No reversal is needed.'}`
-    : backAfter > 1 && `The cards are back at their start after ${backAfter} repeats.`;
-  const showSwitch = (title: string, view: typeof shown): ReactElement => (
+    : backAfter > 1
+      ? `The cards are back at their start after ${backAfter} repeats.`
+      : 'Picks go up, with card 1 on the left.';
+  const lengthSwitch = (title: string, length: typeof shown): ReactElement => (
     <Choice
       role="switch"
+      tight
       title={title}
-      checked={shown === view}
-      onPress={() => setShown(shown === view ? 'repeat' : view)}
+      name={`Show ${title.toLowerCase()}`}
+      checked={shown === length}
+      onPress={() =>
+        dispatch(changeSettings({ previewLength: shown === length ? 'repeat' : length }))
+      }
     />
   );
 
   return (
     <>
       {passing.length > 0 && <FlagBanner passing={passing} onPress={onShowTwist} />}
-      <View onLayout={onLayout} style={layout.fill}>
-        <BandScroll key={shown} {...picture} width={screen.width} height={height} />
-      </View>
+      <ZoomableBand
+        {...picture}
+        cloth={underside ? undersideOf(picture.cloth) : picture.cloth}
+        caption={underside ? 'The back of the band, with card 1 on the right.' : caption}
+        zoom={previewZoom}
+        onZoom={(zoom) => dispatch(changeSettings({ previewZoom: zoom }))}
+      >
+        {lengthSwitch('3 repeats', 'tiled')}
+        <Choice
+          role="switch"
+          tight
+          title="Underside"
+          name="Show underside"
+          checked={underside}
+          onPress={() => dispatch(changeSettings({ previewFace: underside ? 'front' : 'back' }))}
+        />
+        {planned && lengthSwitch('As woven', 'woven')}
+      </ZoomableBand>
       <View style={styles.actions}>
-        {caption && (
-          <Text preset="caption" colour={colours.quiet}>
-            {caption}
-          </Text>
-        )}
-        <View style={styles.switches}>
-          {showSwitch('Show 3 repeats', 'tiled')}
-          {planned && showSwitch('Show as woven', 'woven')}
-        </View>
         <View style={layout.row}>
           <Button
             icon="share"
@@ -113,7 +131,9 @@ export function PreviewView({ project, forecast, onShowTwist }: Props): ReactEle
                 close();
                 openLoom();
               }}
-            />
+            >
+              <FailureDetails />
+            </ConfirmSheet>
           )}
         </Overlay>
       )}
@@ -122,13 +142,5 @@ export function PreviewView({ project, forecast, onShowTwist }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  switches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
-  actions: {
-    padding: space.m,
-    paddingTop: space.s,
-    gap: space.s,
-    borderTopWidth: 1,
-    borderColor: colours.line,
-    backgroundColor: colours.paper,
-  },
+  actions: { padding: space.m, paddingTop: space.xs, gap: space.s, backgroundColor: colours.paper },
 });

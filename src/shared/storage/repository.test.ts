@@ -25,11 +25,22 @@ describe.each([
       units: 'cm',
       defaultTakeUp: 10,
       newestPick: 'bottom',
+      previewLength: 'repeat',
+      previewFace: 'front',
+      previewZoom: 0,
     });
   });
 
   it('keeps settings', () => {
-    const settings = { twistLimit: 9, units: 'in', defaultTakeUp: 0, newestPick: 'top' };
+    const settings = {
+      twistLimit: 9,
+      units: 'in',
+      defaultTakeUp: 0,
+      newestPick: 'top',
+      previewLength: 'woven',
+      previewFace: 'back',
+      previewZoom: -2,
+    };
     repository.saveSettings(settings);
     expect(repository.getSettings()).toEqual(settings);
   });

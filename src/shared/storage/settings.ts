@@ -6,6 +6,9 @@ export const DEFAULT_SETTINGS: Settings = {
   units: 'cm',
   defaultTakeUp: 10,
   newestPick: 'bottom',
+  previewLength: 'repeat',
+  previewFace: 'front',
+  previewZoom: 0,
 };
 
 /** The part of MMKV that the app uses. */
@@ -17,14 +20,21 @@ export interface KeyValues {
 
 /** Each value that is missing or not allowed gives way to its default. */
 export function readSettings(values: KeyValues): Settings {
-  const twistLimit = values.getNumber('twistLimit') ?? NaN;
+  const oneOf = <Key extends keyof Settings>(key: Key, allowed: Settings[Key][]): Settings[Key] =>
+    allowed.find((value) => value === values.getString(key)) ?? DEFAULT_SETTINGS[key];
+  const whole = (key: 'twistLimit' | 'previewZoom'): number => {
+    const value = values.getNumber(key) ?? NaN;
+    return Number.isInteger(value) && isWithin(value, LIMITS[key]) ? value : DEFAULT_SETTINGS[key];
+  };
   const takeUp = values.getNumber('defaultTakeUp') ?? NaN;
-  const limitAllowed = Number.isInteger(twistLimit) && isWithin(twistLimit, LIMITS.twistLimit);
   return {
-    twistLimit: limitAllowed ? twistLimit : DEFAULT_SETTINGS.twistLimit,
-    units: values.getString('units') === 'in' ? 'in' : DEFAULT_SETTINGS.units,
+    twistLimit: whole('twistLimit'),
+    units: oneOf('units', ['cm', 'in']),
     defaultTakeUp: isWithin(takeUp, LIMITS.takeUpPct) ? takeUp : DEFAULT_SETTINGS.defaultTakeUp,
-    newestPick: values.getString('newestPick') === 'top' ? 'top' : DEFAULT_SETTINGS.newestPick,
+    newestPick: oneOf('newestPick', ['bottom', 'top']),
+    previewLength: oneOf('previewLength', ['repeat', 'tiled', 'woven']),
+    previewFace: oneOf('previewFace', ['front', 'back']),
+    previewZoom: whole('previewZoom'),
   };
 }
 

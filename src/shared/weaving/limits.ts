@@ -18,6 +18,7 @@ export const LIMITS = {
   takeUpPct: { min: 0, max: 50 },
   picksPerCm: { min: 1, max: 30 },
   twistLimit: { min: 2, max: 20 },
+  previewZoom: { min: -5, max: 6 },
   openEndedPick: { min: 1, max: 999_999 },
 } satisfies Record<string, Range>;
 

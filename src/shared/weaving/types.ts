@@ -63,4 +63,9 @@ export interface Settings {
   defaultTakeUp: number;
   /** The end of the woven band that has the newest pick. The top is how the weaver sees it. */
   newestPick: 'bottom' | 'top';
+  /** One repeat, three, or the band as Reverse for me will weave it. */
+  previewLength: 'repeat' | 'tiled' | 'woven';
+  previewFace: 'front' | 'back';
+  /** Steps in from the size that suits the band, or out if negative. */
+  previewZoom: number;
 }
