@@ -18,10 +18,11 @@ import { TICK_WIDTH } from './Tick';
 import { TiledBand, type BandSpan } from './TiledBand';
 
 // About this many points a side, whatever the zoom, because Android keeps a bitmap for each tile.
-const TILE = 160;
+const TILE = 256;
+const OVERSCAN = 40;
 const MARGINS = { across: TICK_WIDTH + space.m, along: 2 * space.s };
 
-const perTile = (size: number): number => 4 * Math.ceil(TILE / size / 4);
+const perTile = (size: number): number => 4 * Math.round(TILE / size / 4);
 
 interface Axis {
   count: number;
@@ -38,7 +39,7 @@ function useAxis(
 ): ScrollWindow {
   const index = Math.max(0, middle - axis.viewport / axis.size / 2);
   const focus = useMemo(() => ({ index, through: Infinity }), [index]);
-  return useScrollWindow(scroller, { ...axis, focus, overscan: Math.ceil(TILE / 3 / axis.size) });
+  return useScrollWindow(scroller, { ...axis, focus, overscan: Math.ceil(OVERSCAN / axis.size) });
 }
 
 function middleOf({ offset, viewport, size, count }: ScrollWindow): number {
