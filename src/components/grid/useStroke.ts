@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { PointerType, usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { heldTouch } from '@/shared/platform/heldTouch';
 import { clamp } from '@/shared/weaving/lists';
 import type { ScrollWindow } from '../ui/useScrollWindow';
+import { useUrgentState } from '../ui/useUrgentState';
 
 // A swipe starts moving sooner than this, so it scrolls and never paints.
 const HOLD_MS = 250;
@@ -71,12 +72,10 @@ function scrollAtEdge(reach: Reach, track: Track): void {
  */
 export function useStroke(options: Options): { gesture: PanGesture; stroke: Stroke | null } {
   const { rows, columns, pinned, onChange, onCommit } = options;
-  const [stroke, setStroke] = useState<Stroke | null>(null);
-  const latest = useRef<Stroke | null>(null);
+  const [stroke, setStroke, latest] = useUrgentState<Stroke | null>(null);
   const finger = useRef({ x: reachOf(0, 0), y: reachOf(0, 0), moved: false });
 
   const show = (next: Stroke | null): void => {
-    latest.current = next;
     setStroke(next);
     onChange?.(next);
   };
@@ -85,7 +84,7 @@ export function useStroke(options: Options): { gesture: PanGesture; stroke: Stro
     column: indexUnder(finger.current.x, columns),
   });
   const follow = (): void => {
-    const [old, to] = [latest.current, cellUnderFinger()];
+    const [old, to] = [latest(), cellUnderFinger()];
     if (old && (old.to.row !== to.row || old.to.column !== to.column)) show({ ...old, to });
   };
 
@@ -130,7 +129,7 @@ export function useStroke(options: Options): { gesture: PanGesture; stroke: Stro
       follow();
     },
     onDeactivate({ canceled }) {
-      const ended = latest.current;
+      const ended = latest();
       show(null);
       if (ended && !canceled) onCommit(ended);
     },

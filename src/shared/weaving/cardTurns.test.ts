@@ -27,19 +27,17 @@ function plainBand(cards, picks) {
   return band;
 }
 
-const anyTurning = fc
-  .integer({ min: 1, max: 8 })
-  .chain((picks) =>
-    fc
-      .array(fc.stringMatching(new RegExp(`^[FB]{${picks}}$`)), {
-        minLength: 1,
-        maxLength: 30,
-        size: 'max',
-      })
-      .chain((ways) =>
-        fc.array(fc.constantFrom(...ways), { minLength: 2, maxLength: 80, size: 'max' }),
-      ),
-  );
+const anyTurning = fc.integer({ min: 1, max: 8 }).chain((picks) =>
+  fc
+    .array(fc.stringMatching(new RegExp(`^[FB]{${picks}}$`)), {
+      minLength: 1,
+      maxLength: 30,
+      size: 'max',
+    })
+    .chain((ways) =>
+      fc.array(fc.constantFrom(...ways), { minLength: 2, maxLength: 80, size: 'max' }),
+    ),
+);
 
 it('gives any turning its picture and the fewest packs, in any order within the limit', () => {
   fc.assert(
