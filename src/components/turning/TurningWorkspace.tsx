@@ -5,6 +5,7 @@ import { clamp } from '@/shared/weaving/lists';
 import { clothOf } from '@/shared/weaving/stitches';
 import type { Design } from '@/shared/weaving/types';
 import { LiveBand } from '../band/LiveBand';
+import { rowHeightOf } from '../band/Strip';
 import { layout, useHeight, useScreen } from '../ui/layout';
 import { TurningTable } from './TurningTable';
 import { VIEW_SWITCH_WIDTH } from './ViewSwitch';
@@ -12,7 +13,7 @@ import { VIEW_SWITCH_WIDTH } from './ViewSwitch';
 const BESIDE_UP_TO = { cards: 32, packs: 3 };
 // The table comes first: its head and four picks.
 const TABLE_NEEDS = 5 * TARGET;
-const LEAST_DRAWING = 48;
+const MOST_DRAWING = { height: 104, picks: 12 };
 
 interface Props extends Omit<ComponentProps<typeof TurningTable>, 'packs' | 'width'> {
   design: Design;
@@ -32,13 +33,17 @@ export function TurningWorkspace(props: Props): ReactElement {
   const [height, onLayout] = useHeight(screen.height * 0.5);
   const beside = cards.length <= BESIDE_UP_TO.cards && packs.length <= BESIDE_UP_TO.packs;
   // The widest bands have the smallest stitches, so they get less height and no more to draw.
-  const tallest = cards.length > 60 ? 60 : 104;
+  const widthAbove = screen.width - VIEW_SWITCH_WIDTH;
+  const tallest = Math.min(
+    MOST_DRAWING.height,
+    MOST_DRAWING.picks * rowHeightOf(widthAbove / cards.length),
+  );
   const drawing = beside
     ? {
         width: clamp(cards.length * 7 + space.xl, VIEW_SWITCH_WIDTH, screen.width * 0.44),
         height: height - TARGET - space.s,
       }
-    : { width: screen.width - VIEW_SWITCH_WIDTH, height: clamp(room / 9, LEAST_DRAWING, tallest) };
+    : { width: widthAbove, height: clamp(room / 9, TARGET, tallest) };
   const drawn = beside || !crowded || height - drawing.height >= TABLE_NEEDS;
   return (
     <View onLayout={onLayout} style={[styles.workspace, beside && styles.beside]}>

@@ -3,6 +3,7 @@ import { OrderBar } from '@/components/grid/OrderBar';
 import { RunBar, type RunAction } from '@/components/turning/RunBar';
 import { Button } from '@/components/ui/Button';
 import { EntrySheet } from '@/components/ui/EntrySheet';
+import { useScreen } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
 import type { Focus } from '@/components/ui/useScrollWindow';
 import { readNumber } from '@/shared/input/numbers';
@@ -46,6 +47,8 @@ export function PickTools(props: Props): ReactElement {
   const { band, pickIndex, upward, selection, onPick, onMove } = props;
   const dispatch = useAppDispatch();
   const picks = picksPerRepeat(band.design);
+  // Large text needs the icon's room.
+  const addIcon = useScreen().textScale > 1 ? undefined : 'plus';
   const [asking, setAsking] = useState(false);
 
   const edit = (change: Edit, thenSelect: number): void => {
@@ -100,7 +103,7 @@ export function PickTools(props: Props): ReactElement {
         onDelete={() => dispatch(editDesign(band.id, (old) => deletePick(old, pickIndex)))}
         onMove={onMove}
       >
-        <Button icon="plus" title="Add pick" onPress={add} />
+        <Button icon={addIcon} title="Add pick" onPress={add} />
       </OrderBar>
       {asking && (
         <Overlay onClose={() => setAsking(false)}>
