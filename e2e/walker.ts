@@ -24,6 +24,7 @@ function installEyes() {
       .map(nameOf)
       .find((text) => text.endsWith('Undo'));
   let aimed;
+  const isUnderFinger = () => aimed.control.contains(document.elementFromPoint(aimed.x, aimed.y));
 
   window.eyes = {
     look: () => ({
@@ -59,11 +60,14 @@ function installEyes() {
         y: y + height / 2,
         offer: undoOffer(),
       };
+      // A toast that covers the control takes the first tap.
+      aimed.covered = !isUnderFinger();
       return [aimed.x, aimed.y];
     },
     /** The same control is under the finger, and it has not just said that it removed something. */
     stayedPut: () =>
-      aimed.control.contains(document.elementFromPoint(aimed.x, aimed.y)) &&
+      !aimed.covered &&
+      isUnderFinger() &&
       kindOf(aimed.control) === aimed.kind &&
       (!undoOffer() || undoOffer() === aimed.offer),
   };
