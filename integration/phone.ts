@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Platform } from 'react-native';
 import { whole } from '../testing/names';
+import { FilePicker } from './fakes/filePicker';
 import { Files } from './fakes/files';
 import { KeepAwake } from './fakes/keepAwake';
 import { ScreenReader } from './fakes/screenReader';
@@ -17,6 +18,7 @@ import { ViewShot } from './fakes/viewShot';
  * `install(reactNative)` runs at each launch; `activityDestroyed` and `processEnded` are optional.
  */
 const FAKES = {
+  filePicker: FilePicker,
   files: Files,
   keepAwake: KeepAwake,
   screenReader: ScreenReader,

@@ -24,6 +24,7 @@ const PATHS = {
   edit: 'M4 20l1-4L16.5 4.5l3 3L8 19zM14 7l3 3',
   trash: 'M4 7h16M9 7V4h6v3M6.5 7l1 13h9l1-13',
   copy: 'M9 9h11v11H9zM15 5V4H4v11h1',
+  folder: 'M3 19V5h6l2 3h10v11z',
   share: 'M12 15V3M8 7l4-4 4 4M7 11H5v10h14V11h-2',
   slip: 'M6 3h12v18l-3-2-3 2-3-2-3 2zM9.5 8h5M9.5 12h5',
   band: 'M7 3v18M17 3v18M7 6l5 4 5-4M7 11l5 4 5-4M7 16l5 4 5-4',

@@ -10,17 +10,20 @@ interface Props {
   headline: string;
   detail?: string;
   caution?: boolean;
+  /** As tall as its words need, where the screen has room to give. */
+  tall?: boolean;
   onDismiss: () => void;
   /** Buttons. They stay in view when the words have to scroll. */
   children?: ReactNode;
 }
 
 /** Says what has just happened, and stays until it is dismissed or out of date. */
-export function Note({ headline, detail, caution, onDismiss, children }: Props): ReactElement {
+export function Note(props: Props): ReactElement {
+  const { headline, detail, caution, tall, onDismiss, children } = props;
   useAnnouncement(`${headline} ${detail ?? ''}`);
   return (
     <View style={[styles.note, caution && styles.caution]}>
-      <View style={styles.top}>
+      <View style={[styles.top, !tall && styles.short]}>
         <ScrollView tabIndex={0} style={layout.fill} contentContainerStyle={styles.words}>
           <View role="status">
             <Text preset="cell">{headline}</Text>
@@ -38,7 +41,8 @@ export function Note({ headline, detail, caution, onDismiss, children }: Props):
 const styles = StyleSheet.create({
   note: { flexShrink: 1, backgroundColor: colours.sunken, borderRadius: radius.control },
   caution: { backgroundColor: colours.cautionWash },
-  top: { flexDirection: 'row', flexShrink: 1, maxHeight: 96, minHeight: 44 },
+  top: { flexDirection: 'row', flexShrink: 1, minHeight: 44 },
+  short: { maxHeight: 96 },
   words: { flexGrow: 1, justifyContent: 'center', paddingLeft: space.m, paddingVertical: 6 },
   actions: { ...layout.row, paddingHorizontal: space.s, paddingBottom: space.s },
 });

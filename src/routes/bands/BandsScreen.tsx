@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BandList } from '@/components/band/BandList';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
 import { Message } from '@/components/ui/Message';
 import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +16,7 @@ import { BandMenu } from './BandMenu';
 import { BandRow } from './BandRow';
 import { ExampleSheet } from './ExampleSheet';
 import { NewBandSheet } from './NewBandSheet';
+import { OpeningNote, useOpening } from './Opening';
 
 export function BandsScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -22,6 +24,8 @@ export function BandsScreen(): ReactElement {
   const bandIds = useSelectorInFront(selectBandIds);
   const [sheet, setSheet] = useState<'new' | 'examples' | null>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
+  const opening = useOpening();
+  const opener = { onPress: opening.start, disabled: opening.working };
   const close = (): void => setSheet(null);
   const edit = (bandId: string): void => {
     close();
@@ -33,8 +37,16 @@ export function BandsScreen(): ReactElement {
     <Button kind="primary" icon="plus" title="New band" onPress={() => setSheet('new')} />
   );
 
+  const actions = (
+    <View style={layout.row}>
+      <IconButton icon="folder" name="Open a file" {...opener} />
+      {newBand}
+    </View>
+  );
+
   return (
-    <Screen title="Bands" actions={bandIds.length > 0 && newBand}>
+    <Screen title="Bands" actions={bandIds.length > 0 && actions}>
+      <OpeningNote opening={opening} />
       {bandIds.length > 0 ? (
         <BandList
           bandIds={bandIds}
@@ -49,6 +61,7 @@ export function BandsScreen(): ReactElement {
           <View style={styles.waysIn}>
             {newBand}
             <Button title="Start from an example" onPress={() => setSheet('examples')} />
+            <Button title="Open a file" {...opener} />
           </View>
         </Message>
       )}

@@ -5,9 +5,11 @@ import { PictureCapture } from '@/components/band/PictureCapture';
 import { TextCapture } from '@/components/band/TextCapture';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
+import { nextPaint } from '@/components/ui/nextPaint';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { TextToDraw } from '@/shared/drawing/textPicture';
+import { bandFileText, inBase64 } from '@/shared/files/libraryFile';
 import type { PdfTools } from '@/shared/pdf/makePdf';
 import { files } from '@/shared/platform/files';
 import { shareFile, type FileKind, type Pause } from '@/shared/store/shareActions';
@@ -19,9 +21,6 @@ type Capturing<Picture> = (
   done: (picture: Picture | Promise<Picture>) => void,
   key: number,
 ) => ReactElement;
-
-const nextPaint = (): Promise<void> =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 interface Props {
   project: Project;
@@ -50,14 +49,13 @@ export function ShareSheet({ project, onDone }: Props): ReactElement {
     capture((done, key) => <TextCapture key={key} line={line} onCaptured={done} />);
   const pdf = (pause: Pause): Promise<string> =>
     pdfOf(project, { pause, drawTexts: (texts) => Promise.all(texts.map(drawText)) });
+  const makers = { pdf, png: picture, json: async () => inBase64(bandFileText(band)) };
 
   const share = async (kind: FileKind): Promise<void> => {
     setWorking(true);
     await nextPaint();
     // Stays open meanwhile: iOS cannot show its share sheet over a modal that is closing.
-    await dispatch(
-      shareFile(band.name, kind, kind === 'png' ? picture : pdf, () => closed.current),
-    );
+    await dispatch(shareFile(band.name, kind, makers[kind], () => closed.current));
     if (!closed.current) onDone();
   };
 
@@ -65,10 +63,13 @@ export function ShareSheet({ project, onDone }: Props): ReactElement {
     <Sheet title="Share">
       <Button title="PDF" disabled={working} onPress={() => share('pdf')} />
       <Button title="Picture" disabled={working} onPress={() => share('png')} />
+      <Button title="Band file" disabled={working} onPress={() => share('json')} />
       <View role="status" style={layout.row}>
         {working && <ActivityIndicator aria-hidden color={colours.ink} />}
         <Text preset="note" colour={colours.quiet} style={layout.fill}>
-          {working ? 'Making the file…' : 'The PDF is for weaving from; the picture is one repeat.'}
+          {working
+            ? 'Making the file…'
+            : 'The PDF is for weaving from, and the picture is one repeat. A band file opens in Quarter Turn, without your weave.'}
         </Text>
         {captures}
       </View>

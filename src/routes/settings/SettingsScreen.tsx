@@ -12,6 +12,7 @@ import { colours, space } from '@/shared/theme/tokens';
 import { LIMITS } from '@/shared/weaving/limits';
 import type { Units } from '@/shared/weaving/types';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { Backup } from './Backup';
 
 const TWIST_LIMIT = { ...LIMITS.twistLimit, whole: true, sizes: { turn: 1, turns: 1 } };
 
@@ -55,14 +56,15 @@ export function SettingsScreen(): ReactElement {
         read={(typed) => TAKE_UP_FIELD.read(typed)!}
         onSave={(defaultTakeUp) => dispatch(changeSettings({ defaultTakeUp }))}
       />
+      <Backup />
       <View style={styles.group}>
         <Text role="heading" preset="heading">
           About
         </Text>
         <Text preset="strong">Data stays on this phone.</Text>
         <Text preset="note" colour={colours.quiet}>
-          Quarter Turn has no account and uses no network. Your bands are in no backup, so they go
-          if the app is removed. Share a PDF of any that you want to keep.
+          Quarter Turn has no account and uses no network. Nothing leaves the phone unless you share
+          a file. The phone’s own backup leaves your bands out, so they go if the app is removed.
         </Text>
       </View>
     </FormScreen>

@@ -17,3 +17,10 @@ export function copyName(name: string, taken: string[]): string {
     if (!taken.includes(copy)) return copy;
   }
 }
+
+const STEM_IN_ANY_COPY = LIMITS.bandName.max - ' copy 9999'.length;
+
+/** What a name shares with all of its copies. */
+export function familyOfName(name: string): string {
+  return [...splitGraphemes(splitCopyName(name)[0])].slice(0, STEM_IN_ANY_COPY).join('').trimEnd();
+}

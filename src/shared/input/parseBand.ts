@@ -5,7 +5,12 @@ import { validBand } from './validBand';
 
 const text = v.string();
 const amount = v.number();
-const time = v.pipe(text, v.isoTimestamp());
+export const time = v.pipe(
+  text,
+  v.isoTimestamp(),
+  // The standard has forms that Date cannot read.
+  v.check((written) => !Number.isNaN(Date.parse(written))),
+);
 
 export const designShape: v.GenericSchema<unknown, Design> = v.object({
   palette: v.array(v.object({ id: text, hex: text, label: text })),
@@ -29,7 +34,7 @@ const bandShape: v.GenericSchema<unknown, Band> = v.object({
     takeUpPct: amount,
     picksPerCm: amount,
   }),
-  threadedCards: v.optional(v.pipe(amount, v.integer(), v.minValue(0))),
+  threadedCards: v.optional(v.pipe(amount, v.safeInteger(), v.minValue(0))),
   createdAt: time,
   updatedAt: time,
 });

@@ -6,15 +6,17 @@ import type { Band, Card, Colour, Design, Pack } from '../weaving/types';
 import { counted } from '../words/counts';
 import { warpFields } from './warpFields';
 
-// Storage joins ids with commas.
-const ID = /^[\w-]+$/;
 const HEX = /^#[0-9A-F]{6}$/i;
+
+/** Storage joins ids with commas, and a weave uses them as keys, where "toString" is taken. */
+export const isUsableId = (id: string): boolean =>
+  /^[\w-]+$/.test(id) && !(id in Object.prototype) && id !== 'prototype';
 
 function refuse(cause: string): never {
   throw new Refusal(cause);
 }
 
-function checkCount(count: number, noun: string, range: Range): void {
+export function checkCount(count: number, noun: string, range: Range): void {
   if (isWithin(count, range)) return;
   refuse(`A band holds ${range.min} to ${range.max} ${noun}s, and this one has ${count}.`);
 }
@@ -23,7 +25,7 @@ function checkList(items: { id: string }[], noun: string, range: Range): Set<str
   checkCount(items.length, noun, range);
   const ids = new Set(items.map(({ id }) => id));
   if (ids.size < items.length) refuse(`Two ${noun}s have the same id.`);
-  if (!items.every(({ id }) => ID.test(id))) refuse(`A ${noun} has an id that cannot be used.`);
+  if (!items.every(({ id }) => isUsableId(id))) refuse(`A ${noun} has an id that cannot be used.`);
   return ids;
 }
 

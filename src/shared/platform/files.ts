@@ -11,8 +11,8 @@ interface SharedFile {
 
 export interface Files {
   readAsset(module: number): Promise<Uint8Array | string>;
-  /** Resolves whether the weaver shares the file or cancels, even while it is being written. */
-  share(file: SharedFile, cancelled: () => boolean): Promise<void>;
+  /** False if the weaver cancels, even while the file is being written. */
+  share(file: SharedFile, cancelled: () => boolean): Promise<boolean>;
   /** What Svg.toDataURL must be asked for, to give a picture this many pixels long. */
   captureLength(pixels: number): number;
 }
@@ -25,9 +25,9 @@ export const files: Files = {
   async share({ name, type, base64 }, cancelled) {
     // Android lets other apps read from the cache folder alone.
     await writeFile(`${CachesDirectoryPath}/${name}`, base64, 'base64');
-    if (cancelled()) return;
+    if (cancelled()) return false;
     const url = `file://${CachesDirectoryPath}/${encodeURIComponent(name)}`;
-    await Share.open({ url, type, failOnCancel: false });
+    return (await Share.open({ url, type, failOnCancel: false })).success;
   },
   // iOS takes points and draws at the screen's scale; Android takes pixels.
   captureLength: (pixels) => (Platform.OS === 'ios' ? pixels / PixelRatio.get() : pixels),

@@ -11,6 +11,7 @@ export const files: Files = {
     link.href = `data:${type};base64,${base64}`;
     link.download = name;
     link.click();
+    return true;
   },
   captureLength: (pixels) => pixels,
 };

@@ -30,6 +30,13 @@ export function createMemoryRepository(): MemoryRepository {
       }),
     getBand: async (id) => bands.get(id) ?? null,
     saveBand: async (band) => write(() => bands.set(band.id, band)),
+    addBands: async (entries) =>
+      write(() => {
+        for (const { band, weave } of entries) {
+          bands.set(band.id, band);
+          if (weave) sessions.set(band.id, weave);
+        }
+      }),
     deleteBand: async (id) =>
       write(() => {
         bands.delete(id);

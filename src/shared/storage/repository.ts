@@ -1,3 +1,4 @@
+import type { Entry } from '../files/contents';
 import type { Band, Settings } from '../weaving/types';
 import type { WeaveSession } from '../weaving/weaveTypes';
 
@@ -14,6 +15,8 @@ export interface Repository {
   listBands(): Promise<BandSummary[]>;
   getBand(id: string): Promise<Band | null>;
   saveBand(band: Band): Promise<void>;
+  /** New bands with their weaves: all of them or, after a failure or a kill, none. */
+  addBands(entries: Entry[]): Promise<void>;
   /** Takes the band's weave with it. */
   deleteBand(id: string): Promise<void>;
   getSession(bandId: string): Promise<WeaveSession | null>;

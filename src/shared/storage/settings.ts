@@ -19,7 +19,7 @@ export interface KeyValues {
 }
 
 /** Each value that is missing or not allowed gives way to its default. */
-export function readSettings(values: KeyValues): Settings {
+export function readSettings(values: Omit<KeyValues, 'set'>): Settings {
   const oneOf = <Key extends keyof Settings>(key: Key, allowed: Settings[Key][]): Settings[Key] =>
     allowed.find((value) => value === values.getString(key)) ?? DEFAULT_SETTINGS[key];
   const whole = (key: 'twistLimit' | 'previewZoom'): number => {

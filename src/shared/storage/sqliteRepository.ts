@@ -52,6 +52,15 @@ export async function openSqliteRepository(
         return band;
       });
     },
+    addBands: (entries) =>
+      inTurn((database) =>
+        database.withTransactionAsync(async () => {
+          for (const { band, weave } of entries) {
+            await writeBand(database, band);
+            if (weave) await writeSession(database, weave);
+          }
+        }),
+      ),
     deleteBand: (id) =>
       inTurn(async (database) => {
         bands.delete(id);

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isUsableId } from '../input/validBand';
 import { isWithin, LIMITS } from '../weaving/limits';
 import { cachedBy } from '../weaving/lists';
 import type { Mark, Plan, Stretch, StretchPack, WeaveHistory } from '../weaving/weaveTypes';
@@ -79,7 +80,7 @@ const MOST = 2_000_000;
 const whole = v.pipe(v.number(), v.integer(), v.minValue(-MOST), v.maxValue(MOST));
 const size = v.pipe(whole, v.minValue(0));
 export const pickSchema = v.pipe(whole, v.minValue(1));
-const id = v.string();
+const id = v.pipe(v.string(), v.check(isUsableId));
 const sign = v.picklist([1, -1]);
 const bounds = { low: whole, high: whole };
 const hasRoom = ({ low, high }: { low: number; high: number }): boolean => low < high;

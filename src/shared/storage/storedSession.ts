@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { designShape } from '../input/parseBand';
+import { designShape, time } from '../input/parseBand';
 import { validDesign } from '../input/validBand';
 import { LIMITS, type Range } from '../weaving/limits';
 import type { WeaveSession } from '../weaving/weaveTypes';
@@ -24,7 +24,7 @@ const sessionSchema: v.GenericSchema<unknown, WeaveSession> = v.object({
       picksPerCm: numberWithin(LIMITS.picksPerCm),
     }),
   ),
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  updatedAt: time,
 });
 
 /** Ready for JSON. */

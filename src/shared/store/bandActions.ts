@@ -2,12 +2,20 @@ import isEqual from 'fast-deep-equal';
 import { designOf, type Draft } from '../examples/drafting';
 import { keptAs } from '../failures/failureLog';
 import { copyName } from '../input/copyName';
+import type { BandSummary } from '../storage/repository';
 import { newDesign } from '../weaving/newDesign';
 import type { Band, Design, WarpInput } from '../weaving/types';
 import type { WeaveSession } from '../weaving/weaveTypes';
 import { newWarp } from '../weaving/warp';
 import { newId } from './ids';
-import { bandChanged, bandDeleted, bandRead, needsReading, sessionChanged } from './librarySlice';
+import {
+  bandChanged,
+  bandDeleted,
+  bandRead,
+  needsReading,
+  sessionChanged,
+  type Reading,
+} from './librarySlice';
 import { offerUndo, toastShown } from './noticesSlice';
 import type { Thunk } from './store';
 
@@ -30,20 +38,26 @@ function addBand(name: string, design: Design, warp: WarpInput): Thunk<string> {
   };
 }
 
-/** Reads a band and its weave, once. What cannot be read is marked, left, and tried again next time. */
-export function loadBand(id: string): Thunk<Promise<Band | undefined>> {
-  return async (dispatch, getState, { repository }) => {
-    const { library } = getState();
-    if (!needsReading(library, id)) return library.bands[id];
-    const { name, wovenAt } = library.summaries[id];
+export function readStored({ id, name, wovenAt }: BandSummary): Thunk<Promise<Reading>> {
+  return async (_dispatch, _getState, { repository }) => {
     const weaving = wovenAt !== null;
     const [band, session] = await Promise.all([
       repository.getBand(id).catch(keptAs(`Reading “${name}”`)),
       weaving ? repository.getSession(id).catch(keptAs(`Reading the weave of “${name}”`)) : null,
     ]);
-    if (!band) dispatch(bandRead({ id, unreadable: 'band' }));
-    else if (session) dispatch(bandRead({ id, band, session }));
-    else dispatch(bandRead({ id, band, unreadable: weaving ? 'weave' : undefined }));
+    if (!band) return { id, unreadable: 'band' };
+    return session
+      ? { id, band, session }
+      : { id, band, unreadable: weaving ? 'weave' : undefined };
+  };
+}
+
+/** Reads a band and its weave, once. What cannot be read is marked, left, and tried again next time. */
+export function loadBand(id: string): Thunk<Promise<Band | undefined>> {
+  return async (dispatch, getState) => {
+    const { library } = getState();
+    if (!needsReading(library, id)) return library.bands[id];
+    dispatch(bandRead(await dispatch(readStored(library.summaries[id]))));
     return getState().library.bands[id];
   };
 }

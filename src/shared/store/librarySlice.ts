@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Entry } from '../files/contents';
 import type { BandSummary } from '../storage/repository';
 import type { Band } from '../weaving/types';
 import type { WeaveSession } from '../weaving/weaveTypes';
@@ -20,7 +21,7 @@ export function needsReading({ summaries, bands, unreadable }: LibraryState, id:
   return id in summaries && (!bands[id] || unreadable[id] === 'weave');
 }
 
-interface Reading {
+export interface Reading {
   id: string;
   band?: Band;
   session?: WeaveSession;
@@ -43,6 +44,13 @@ export const librarySlice = createSlice({
       state.bands[id] = band;
       state.summaries[id] = { id, name, updatedAt, wovenAt: state.summaries[id]?.wovenAt ?? null };
     },
+    /** They are stored already, and are read as any other when they come into view. */
+    bandsAdded(state, { payload: entries }: PayloadAction<Entry[]>) {
+      for (const { band, weave } of entries) {
+        const { id, name, updatedAt } = band;
+        state.summaries[id] = { id, name, updatedAt, wovenAt: weave?.updatedAt ?? null };
+      }
+    },
     bandDeleted(state, { payload: id }: PayloadAction<string>) {
       for (const records of Object.values(state)) delete records[id];
     },
@@ -58,5 +66,5 @@ export const librarySlice = createSlice({
   },
 });
 
-export const { bandRead, bandChanged, bandDeleted, sessionChanged, sessionEnded } =
+export const { bandRead, bandChanged, bandsAdded, bandDeleted, sessionChanged, sessionEnded } =
   librarySlice.actions;

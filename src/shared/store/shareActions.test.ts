@@ -11,7 +11,9 @@ vi.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 vi.mock('expo-asset', () => ({}));
 vi.mock('react-native', () => ({}));
-vi.mock('react-native-share', () => ({ default: { open: vi.fn() } }));
+vi.mock('react-native-share', () => ({
+  default: { open: vi.fn(async () => ({ success: true })) },
+}));
 
 afterEach(() => {
   vi.resetAllMocks();

@@ -2,10 +2,11 @@ import pTimeout from 'p-timeout';
 import { keepFailure } from '../failures/failureLog';
 import { fileNameOf } from '../input/fileName';
 import { files } from '../platform/files';
+import { Refusal } from '../weaving/limits';
 import { toastShown } from './noticesSlice';
 import type { Thunk } from './store';
 
-const TYPES = { pdf: 'application/pdf', png: 'image/png' };
+const TYPES = { pdf: 'application/pdf', png: 'image/png', json: 'application/json' };
 const PATIENCE_MS = 30_000;
 
 export type FileKind = keyof typeof TYPES;
@@ -13,13 +14,16 @@ export type FileKind = keyof typeof TYPES;
 /** Lets the app draw and answer taps. Throws once the file is no longer wanted. */
 export type Pause = () => Promise<void>;
 
-/** `make` gives the file in base64. The time limit is on making it, not on choosing where it goes. */
+/**
+ * `make` gives the file in base64. The time limit is on making it, not on choosing where it goes.
+ * Gives whether the weaver chose somewhere for it.
+ */
 export function shareFile(
   bandName: string,
   kind: FileKind,
   make: (pause: Pause) => Promise<string | undefined>,
   cancelled: () => boolean,
-): Thunk<Promise<void>> {
+): Thunk<Promise<boolean>> {
   return async (dispatch) => {
     let failed = false;
     const pause: Pause = async () => {
@@ -28,14 +32,19 @@ export function shareFile(
     };
     try {
       const base64 = await pTimeout(make(pause), { milliseconds: PATIENCE_MS });
-      if (cancelled()) return;
+      if (cancelled()) return false;
       if (!base64) throw new Error('The file is empty');
-      await files.share({ name: fileNameOf(bandName, kind), type: TYPES[kind], base64 }, cancelled);
+      return await files.share(
+        { name: fileNameOf(bandName, kind), type: TYPES[kind], base64 },
+        cancelled,
+      );
     } catch (error) {
       failed = true;
-      if (cancelled()) return;
+      if (cancelled()) return false;
       keepFailure(`Sharing “${bandName}”`, error);
-      dispatch(toastShown({ text: 'Could not create file, try again' }));
+      const text = error instanceof Refusal ? error.message : 'Could not create file, try again';
+      dispatch(toastShown({ text }));
+      return false;
     }
   };
 }
