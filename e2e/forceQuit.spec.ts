@@ -1,10 +1,14 @@
 import { chromium, expect, test } from '@playwright/test';
+import { backupText } from '../src/shared/files/libraryFile';
+import { DEFAULT_SETTINGS } from '../src/shared/storage/settings';
+import { range } from '../src/shared/weaving/lists';
 import { insertPick } from '../src/shared/weaving/pickEdits';
 import { bandTurning, LARGEST, randomBand, seeded } from '../testing/bands';
 import { weaveAt } from '../testing/weaves';
 import { readDatabase } from '../testing/browserDatabase';
 import { launchOptions, PHONE } from '../testing/chromium';
 import { Driver, TO_LOOM } from '../testing/driver';
+import { randomEntry } from '../testing/libraries';
 import { watchStorage } from './watchStorage';
 
 const KILLS = Number(process.env.KILLS ?? 6);
@@ -127,6 +131,30 @@ test('a save killed with the file half written is rolled back', async ({}, testI
   await close();
 });
 
+test('an import killed with the file half written leaves none of it', async ({}, testInfo) => {
+  const entries = range(1, 20).map((seed) => randomEntry(seed));
+  const buffer = Buffer.from(backupText(entries, DEFAULT_SETTINGS, []));
+  const backup = { name: 'backup.json', mimeType: 'application/json', buffer };
+  const first = await launch(testInfo);
+  await first.app.open();
+  const before = await readDatabase(first.app.page);
+  const kill = await first.aim();
+  await first.app.page.evaluate(hangAt, { write: 12, file: 'bands.db' });
+  await first.app.openFile(backup);
+  await first.app.page.waitForFunction(() => window.hung);
+  await expect(first.app.text('Opening the file…')).toBeVisible();
+  await kill();
+
+  const { app, close } = await launch(testInfo);
+  await app.page.goto(`${app.url}/metadata.json`);
+  expect((await readDatabase(app.page)).equals(before)).toBe(false);
+  await app.open();
+  expect((await app.stored()).bands).toEqual([]);
+  await app.openFile(backup);
+  await expect(app.text(/^Added 20 bands/)).toBeVisible();
+  await close();
+});
+
 test(`${KILLS} kills at random moments lose at most the tap in flight`, async ({}, testInfo) => {
   const random = seeded(KILLS);
   const band = randomBand(1, { ...LARGEST, picks: 190 });
@@ -176,6 +204,15 @@ function tapUntilHung(button, aim) {
       button.click();
       setInterval(() => window.storage.waiting === 0 && done(), 20);
     };
+    channel.postMessage(aim);
+  });
+}
+
+/** Runs in the page. Ends once the worker is armed, and sets `window.hung` when it hangs. */
+function hangAt(aim) {
+  const channel = new BroadcastChannel('disk');
+  return new Promise((armed) => {
+    channel.onmessage = ({ data }) => (data === 'hung' ? (window.hung = true) : armed());
     channel.postMessage(aim);
   });
 }

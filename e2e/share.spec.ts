@@ -9,10 +9,8 @@ import { SimpleLoom } from '../testing/simpleLoom';
 import { expect, test } from './app';
 
 async function shared(app, kind) {
-  const coming = app.page.waitForEvent('download');
-  await app.tap('Share', kind);
-  const download = await coming;
-  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+  const { name, path } = await app.download('Share', kind);
+  return { name, bytes: readFileSync(path) };
 }
 
 const sizeOf = (png) => [png.readUInt32BE(16), png.readUInt32BE(20)];

@@ -100,6 +100,21 @@ export class Driver {
     await this.tap('Create');
   }
 
+  /** Answers the file chooser with a path, or with `{ name, mimeType, buffer }`. */
+  async openFile(file) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('Open a file');
+    await (await chooser).setFiles(file);
+  }
+
+  /** Taps, and gives the file that the last tap hands over. */
+  async download(...names) {
+    const coming = this.page.waitForEvent('download');
+    await this.tap(...names);
+    const download = await coming;
+    return { name: download.suggestedFilename(), path: await download.path() };
+  }
+
   async jumpTo(pick) {
     await this.tap('Jump to pick');
     await this.field('Pick number').fill(String(pick));

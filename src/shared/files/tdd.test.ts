@@ -29,7 +29,7 @@ it('weaves the rows of each draft that the tool wrote', () => {
   for (const [draft, text] of written) {
     const band = bandOf(text);
     expect(cardsOf(band)).toEqual(cardsOf(bandFromDraft(draft)));
-    const { rows } = draft.expected;
+    const rows = draft.expected.threeRepeats;
     expect(stitchRows(clothOf(band.design), rows.length)).toEqual(rows);
     expect(band.design.palette).toHaveLength(draft.palette.length);
     expect(band.design.packs).toHaveLength(new Set(cardsOf(band).map(({ turns }) => turns)).size);
