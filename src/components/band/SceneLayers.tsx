@@ -20,16 +20,16 @@ interface Props {
 export function SceneLayers({ scene, cell, creased }: Props): ReactElement {
   return (
     <>
-      {scene.layers.map(({ hex, floats }, index) => (
+      {scene.layers.map(({ hex, floats, weft }, index) => (
         <Fragment key={index}>
           <Path
             d={floatsPath(floats)}
             fill={hex}
-            stroke={creased || cell >= CREASES_FROM ? creaseOf(hex) : undefined}
+            stroke={!weft && (creased || cell >= CREASES_FROM) ? creaseOf(hex) : undefined}
             strokeWidth={CREASE_WIDTH}
             strokeLinejoin="bevel"
           />
-          {cell >= SHEEN_FROM && (
+          {!weft && cell >= SHEEN_FROM && (
             <Path
               d={sheenPath(floats)}
               stroke={sheenOf(hex)}

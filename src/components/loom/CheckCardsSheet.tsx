@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { inkOn } from '@/shared/drawing/shades';
 import { colours, radius, space } from '@/shared/theme/tokens';
-import { yarnInHole } from '@/shared/weaving/colours';
 import type { CardStanding } from '@/shared/weaving/loom';
-import { HOLES } from '@/shared/weaving/stitches';
+import { EMPTY_HOLE, HOLES } from '@/shared/weaving/stitches';
 import type { Colour } from '@/shared/weaving/types';
-import { colourName } from '@/shared/words/counts';
 import { layout, useScreen } from '../ui/layout';
 import { range } from '@/shared/weaving/lists';
+import { yarnInHole } from '@/shared/words/yarns';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -25,12 +24,12 @@ interface CardProps {
 function CardOnTop({ standing, cardNumber, palette }: CardProps): ReactElement {
   const { card, slant, flipped } = standing;
   const tops = (['far', 'near'] as const).map((side) => {
-    const { colour, number } = yarnInHole(palette, card, standing[side]);
+    const yarn = yarnInHole(palette, card, standing[side]);
     const letter = HOLES[standing[side]];
     return {
-      letter,
-      hex: colour.hex,
-      name: `${letter} ${side}, ${colourName(colour, number)}`,
+      letter: yarn.empty ? letter + yarn.mark : letter,
+      hex: yarn.hex,
+      name: `${letter} ${side}, ${yarn.name}`,
     };
   });
   const name = [`Card ${cardNumber} now`, ...tops.map((top) => top.name), `slant ${slant}`];
@@ -74,6 +73,8 @@ export function CheckCardsSheet({ when, cards, palette }: Props): ReactElement {
     <Sheet title="Check my cards">
       <Text preset="note">
         {when} Far is the top hole away from you.
+        {cards.some(({ card }) => card.holes.includes(EMPTY_HOLE)) &&
+          ' A cross marks an empty hole.'}
         {cards.some(({ flipped }) => flipped) && ' A star marks a card that is flipped.'}
       </Text>
       {range(0, Math.ceil(cards.length / perRow) - 1).map((row) => (

@@ -1,23 +1,26 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { colours, space, TARGET } from '@/shared/theme/tokens';
+import { EMPTY_HOLE } from '@/shared/weaving/stitches';
 import type { Colour } from '@/shared/weaving/types';
-import { colourName } from '@/shared/words/counts';
+import { yarnOf } from '@/shared/words/yarns';
 import { IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Swatch } from './Swatch';
 
 interface Props {
   palette: Colour[];
-  selected: Colour;
-  onSelect: (colour: Colour) => void;
+  /** A colour's id, or the empty hole. */
+  selectedId: string;
+  onSelect: (colourId: string) => void;
   onEdit: () => void;
   onAdd: () => void;
 }
 
-export function PaletteBar({ palette, selected, onSelect, onEdit, onAdd }: Props): ReactElement {
+export function PaletteBar({ palette, selectedId, onSelect, onEdit, onAdd }: Props): ReactElement {
   const scroller = useRef<ScrollViewInstance>(null);
-  const index = palette.indexOf(selected);
+  const ids = [...palette.map(({ id }) => id), EMPTY_HOLE];
+  const index = ids.indexOf(selectedId);
   return (
     <View style={styles.bar}>
       <ScrollView
@@ -28,19 +31,27 @@ export function PaletteBar({ palette, selected, onSelect, onEdit, onAdd }: Props
         }
       >
         <View role="radiogroup" aria-label="Palette" style={styles.swatches}>
-          {palette.map((colour, at) => (
-            <Swatch
-              key={colour.id}
-              hex={colour.hex}
-              name={colourName(colour, at + 1)}
-              number={at + 1}
-              selected={colour === selected}
-              onPress={() => onSelect(colour)}
-            />
-          ))}
+          {ids.map((id) => {
+            const { hex, name, mark } = yarnOf(palette, id);
+            return (
+              <Swatch
+                key={id}
+                hex={hex}
+                name={name}
+                mark={mark}
+                selected={id === selectedId}
+                onPress={() => onSelect(id)}
+              />
+            );
+          })}
         </View>
       </ScrollView>
-      <IconButton icon="edit" name="Edit colour" onPress={onEdit} />
+      <IconButton
+        icon="edit"
+        name="Edit colour"
+        disabled={selectedId === EMPTY_HOLE}
+        onPress={onEdit}
+      />
       <IconButton icon="plus" name="Add colour" onPress={onAdd} />
     </View>
   );

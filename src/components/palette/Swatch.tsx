@@ -6,12 +6,12 @@ import { layout } from '../ui/layout';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
-export function YarnDot({ hex, number }: { hex: string; number?: number }): ReactElement {
+export function YarnDot({ hex, mark }: { hex: string; mark?: string }): ReactElement {
   return (
     <View style={[styles.dot, { backgroundColor: hex }]}>
-      {number !== undefined && (
+      {mark !== undefined && (
         <Text preset="tag" colour={inkOn(hex)}>
-          {number}
+          {mark}
         </Text>
       )}
     </View>
@@ -21,12 +21,12 @@ export function YarnDot({ hex, number }: { hex: string; number?: number }): Reac
 interface Props {
   hex: string;
   name: string;
-  number?: number;
+  mark?: string;
   selected: boolean;
   onPress: () => void;
 }
 
-export function Swatch({ hex, name, number, selected, onPress }: Props): ReactElement {
+export function Swatch({ hex, name, mark, selected, onPress }: Props): ReactElement {
   return (
     <Tap
       role="radio"
@@ -35,7 +35,7 @@ export function Swatch({ hex, name, number, selected, onPress }: Props): ReactEl
       onPress={onPress}
       style={[styles.swatch, selected && styles.selected]}
     >
-      <YarnDot hex={hex} number={number} />
+      <YarnDot hex={hex} mark={mark} />
     </Tap>
   );
 }

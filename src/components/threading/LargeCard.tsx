@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { inkOn } from '@/shared/drawing/shades';
 import { colours, radius, space } from '@/shared/theme/tokens';
-import { yarnInHole } from '@/shared/weaving/colours';
 import { HOLES } from '@/shared/weaving/stitches';
 import type { Card, Colour } from '@/shared/weaving/types';
-import { colourName } from '@/shared/words/counts';
+import { yarnInHole } from '@/shared/words/yarns';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -14,26 +13,26 @@ const HOLE_SIZE = 64;
 /** A card as it starts, seen from the weaver's left: A top left, and the letters clockwise. */
 export function LargeCard({ card, palette }: { card: Card; palette: Colour[] }): ReactElement {
   const holes = HOLES.map((letter, holeIndex) => {
-    const { colour, number } = yarnInHole(palette, card, holeIndex);
+    const { hex, title, label, name, empty } = yarnInHole(palette, card, holeIndex);
     return (
       <View
         key={letter}
         role="img"
         accessible
-        aria-label={`Hole ${letter}, ${colourName(colour, number)}`}
+        aria-label={`Hole ${letter}, ${name}`}
         style={styles.corner}
       >
-        <View style={[styles.hole, { backgroundColor: colour.hex }]}>
-          <Text preset="large" colour={inkOn(colour.hex)}>
+        <View style={[styles.hole, { backgroundColor: hex }, empty && styles.empty]}>
+          <Text preset="large" colour={inkOn(hex)}>
             {letter}
           </Text>
         </View>
         <Text preset="heading" style={layout.centredText}>
-          {colour.label || `Colour ${number}`}
+          {label || title}
         </Text>
-        {!!colour.label && (
+        {!!label && (
           <Text preset="caption" colour={colours.quiet}>
-            Colour {number}
+            {title}
           </Text>
         )}
       </View>
@@ -58,6 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   edge: { flexDirection: 'row', gap: space.s },
+  empty: { borderWidth: 2, borderStyle: 'dashed' },
   bottom: { flexDirection: 'row-reverse' },
   corner: { flex: 1, alignItems: 'center' },
   hole: {

@@ -5,10 +5,10 @@ import { inkOn } from '@/shared/drawing/shades';
 import { colours, TARGET } from '@/shared/theme/tokens';
 import { flipSlant, paintHole, paintHoles } from '@/shared/weaving/cardEdits';
 import { runBetween } from '@/shared/weaving/cardTurns';
-import { yarnInHole } from '@/shared/weaving/colours';
 import { HOLES } from '@/shared/weaving/stitches';
 import type { Design, Slant } from '@/shared/weaving/types';
 import { packLabels } from '@/shared/words/packLabels';
+import { yarnInHole, type Yarn } from '@/shared/words/yarns';
 import { Grid } from '../grid/Grid';
 import type { Stroke } from '../grid/useStroke';
 import { layout, useScreen } from '../ui/layout';
@@ -25,17 +25,17 @@ const SLANT_ROW = HOLES.length;
 export const THREADING_GRID_HEIGHT = (ROWS.length + 1) * TARGET;
 
 interface CellProps {
-  card: number;
+  cardIndex: number;
   row: number;
-  onPress: (card: number, row: number) => void;
+  onPress: (cardIndex: number, row: number) => void;
 }
 
-const HoleCell = memo(function HoleCell(props: CellProps & { hex: string; number: number }) {
-  const { card, row, hex, number, onPress } = props;
+const HoleCell = memo(function HoleCell(props: CellProps & Pick<Yarn, 'hex' | 'mark' | 'title'>) {
+  const { cardIndex, row, hex, mark, title, onPress } = props;
   return (
     <Tap
-      aria-label={`Card ${card + 1} hole ${HOLES[row]}, colour ${number}`}
-      onPress={() => onPress(card, row)}
+      aria-label={`Card ${cardIndex + 1} hole ${HOLES[row]}, ${title.toLowerCase()}`}
+      onPress={() => onPress(cardIndex, row)}
       style={[styles.cell, styles.hole]}
     >
       <View style={styles.art}>
@@ -44,18 +44,18 @@ const HoleCell = memo(function HoleCell(props: CellProps & { hex: string; number
         </Svg>
       </View>
       <Text preset="tag" colour={inkOn(hex)}>
-        {number}
+        {mark}
       </Text>
     </Tap>
   );
 });
 
 const SlantCell = memo(function SlantCell(props: CellProps & { slant: Slant }) {
-  const { card, row, slant, onPress } = props;
+  const { cardIndex, row, slant, onPress } = props;
   return (
     <Tap
-      aria-label={`Card ${card + 1} slant, ${slant}`}
-      onPress={() => onPress(card, row)}
+      aria-label={`Card ${cardIndex + 1} slant, ${slant}`}
+      onPress={() => onPress(cardIndex, row)}
       style={[styles.cell, styles.slant, slant === 'Z' && styles.mirrored]}
     >
       <Text preset="cell">{slant}</Text>
@@ -77,11 +77,11 @@ interface PackCellProps extends CellProps {
 }
 
 const PackCell = memo(function PackCell(props: PackCellProps) {
-  const { card, row, name, label, hex, onPress } = props;
+  const { cardIndex, row, name, label, hex, onPress } = props;
   return (
     <Tap
-      aria-label={`Card ${card + 1} pack, ${name}`}
-      onPress={() => onPress(card, row)}
+      aria-label={`Card ${cardIndex + 1} pack, ${name}`}
+      onPress={() => onPress(cardIndex, row)}
       style={styles.cell}
     >
       <PackTag label={label} hex={hex} />
@@ -118,10 +118,10 @@ export function ThreadingGrid(props: Props): ReactElement {
   const [stroke, setStroke] = useState<Stroke | null>(null);
   const design = stroke ? stroked(props.design, stroke, colourId) : props.design;
 
-  const onPress = useStableCallback((card: number, row: number) => {
-    onSelect(card);
-    if (row < SLANT_ROW) onEdit((old) => paintHole(old, card, row, colourId));
-    else if (row === SLANT_ROW) onEdit((old) => flipSlant(old, card));
+  const onPress = useStableCallback((cardIndex: number, row: number) => {
+    onSelect(cardIndex);
+    if (row < SLANT_ROW) onEdit((old) => paintHole(old, cardIndex, row, colourId));
+    else if (row === SLANT_ROW) onEdit((old) => flipSlant(old, cardIndex));
     else onPack();
   });
   const onCommit = (ended: Stroke): void => {
@@ -132,17 +132,17 @@ export function ThreadingGrid(props: Props): ReactElement {
   };
 
   const labels = packLabels(design.packs);
-  const renderCell = (row: number, card: number): ReactElement => {
-    const { slant, packId } = design.cards[card];
-    const cell = { card, row, onPress };
+  const renderCell = (row: number, cardIndex: number): ReactElement => {
+    const { slant, packId } = design.cards[cardIndex];
+    const cell = { cardIndex, row, onPress };
     if (row === SLANT_ROW) return <SlantCell {...cell} slant={slant} />;
     if (row > SLANT_ROW) {
       const packIndex = design.packs.findIndex(({ id }) => id === packId);
       const { name, displayHex } = design.packs[packIndex];
       return <PackCell {...cell} name={name} label={labels[packIndex]} hex={displayHex} />;
     }
-    const { colour, number } = yarnInHole(design.palette, design.cards[card], row);
-    return <HoleCell {...cell} hex={colour.hex} number={number} />;
+    const { hex, mark, title } = yarnInHole(design.palette, design.cards[cardIndex], row);
+    return <HoleCell {...cell} hex={hex} mark={mark} title={title} />;
   };
 
   return (

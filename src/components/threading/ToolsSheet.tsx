@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '@/shared/theme/tokens';
 import type { HoleStep } from '@/shared/weaving/cardEdits';
-import { yarnInHole } from '@/shared/weaving/colours';
 import { HOLES } from '@/shared/weaving/stitches';
 import type { Design } from '@/shared/weaving/types';
 import { spokenCard } from '@/shared/words/threadingWords';
+import { yarnInHole, type Yarn } from '@/shared/words/yarns';
 import { OrderBar } from '../grid/OrderBar';
 import { YarnDot } from '../palette/Swatch';
 import { Button } from '../ui/Button';
@@ -17,7 +17,8 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 interface Props {
   design: Design;
   cardIndex: number;
-  colourNumber: number;
+  /** What Fill paints with. */
+  yarn: Yarn;
   onAdd: (step: HoleStep) => void;
   onMove: (from: number, to: number) => void;
   onDelete: () => void;
@@ -29,7 +30,7 @@ interface Props {
 
 /** It stays open, so that a diagonal is one tap a card, and shows the card that it would act on. */
 export function ToolsSheet(props: Props): ReactElement {
-  const { design, cardIndex, colourNumber, onAdd, onMove, onDelete } = props;
+  const { design, cardIndex, yarn, onAdd, onMove, onDelete } = props;
   const card = design.cards[cardIndex];
   const spoken = spokenCard(design, cardIndex);
   useAnnouncement(spoken);
@@ -40,8 +41,8 @@ export function ToolsSheet(props: Props): ReactElement {
           Card {cardIndex + 1} of {design.cards.length}, {card.slant}
         </Text>
         {HOLES.map((letter, holeIndex) => {
-          const { colour, number } = yarnInHole(design.palette, card, holeIndex);
-          return <YarnDot key={letter} hex={colour.hex} number={number} />;
+          const { hex, mark } = yarnInHole(design.palette, card, holeIndex);
+          return <YarnDot key={letter} hex={hex} mark={mark} />;
         })}
       </View>
       <View style={styles.order}>
@@ -78,7 +79,8 @@ export function ToolsSheet(props: Props): ReactElement {
       </View>
       <View style={styles.pair}>
         <Button
-          title={`Fill with colour ${colourNumber}`}
+          title={`Fill with ${yarn.empty ? 'a colour' : yarn.title.toLowerCase()}`}
+          disabled={yarn.empty}
           onPress={props.onFill}
           style={layout.fill}
         />

@@ -67,7 +67,7 @@ export function NewBandSheet({ onCreate, onExample }: Props): ReactElement {
               key={index}
               hex={hex}
               name={`Colour ${index + 1}`}
-              number={index + 1}
+              mark={`${index + 1}`}
               selected={index === selected}
               onPress={() => setChosen(index)}
             />

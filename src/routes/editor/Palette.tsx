@@ -11,11 +11,11 @@ import { useAppDispatch } from '../storeHooks';
 
 interface Props {
   band: Band;
-  selected: Colour;
+  selectedId: string;
   onSelect: (colourId: string) => void;
 }
 
-export function Palette({ band, selected, onSelect }: Props): ReactElement {
+export function Palette({ band, selectedId, onSelect }: Props): ReactElement {
   const { palette } = band.design;
   const dispatch = useAppDispatch();
   const [editing, setEditing] = useState<Colour | null>(null);
@@ -40,9 +40,9 @@ export function Palette({ band, selected, onSelect }: Props): ReactElement {
     <>
       <PaletteBar
         palette={palette}
-        selected={selected}
-        onSelect={({ id }) => onSelect(id)}
-        onEdit={() => setEditing(selected)}
+        selectedId={selectedId}
+        onSelect={onSelect}
+        onEdit={() => setEditing(palette.find(({ id }) => id === selectedId) ?? null)}
         onAdd={add}
       />
       {editing && (

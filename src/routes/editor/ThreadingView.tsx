@@ -20,9 +20,10 @@ import {
   removeCard,
   swapBAndD,
 } from '@/shared/weaving/cardEdits';
-import { clothOf } from '@/shared/weaving/stitches';
+import { clothOf, EMPTY_HOLE } from '@/shared/weaving/stitches';
 import type { Band } from '@/shared/weaving/types';
 import { mirroredPhrase, SWAP_HINT } from '@/shared/words/threadingWords';
+import { yarnOf } from '@/shared/words/yarns';
 import { useStack } from '../navigation';
 import { useAppDispatch } from '../storeHooks';
 import { Packs } from './Packs';
@@ -41,8 +42,11 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
   const dispatch = useAppDispatch();
   const stack = useStack();
   const [sheet, setSheet] = useState<'packs' | 'tools' | 'setUp' | null>(null);
-  const colour = design.palette.find(({ id }) => id === colourId) ?? design.palette[0];
-  const colourNumber = design.palette.indexOf(colour) + 1;
+  // The chosen colour may since have been removed.
+  const paintId =
+    [...design.palette.map(({ id }) => id), EMPTY_HOLE].find((id) => id === colourId) ??
+    design.palette[0].id;
+  const yarn = yarnOf(design.palette, paintId);
   const cardNumber = card.index + 1;
 
   const edit = (change: Edit, thenSelect?: number): void => {
@@ -59,7 +63,7 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
       <View style={styles.grid}>
         <ThreadingGrid
           design={design}
-          colourId={colour.id}
+          colourId={paintId}
           selected={card}
           onSelect={(index) => onCard({ index })}
           onMove={move}
@@ -76,7 +80,7 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
         onSwap={() => overwrite(swapBAndD, `Swapped B and D. ${SWAP_HINT}`)}
         onTools={() => setSheet('tools')}
       />
-      <Palette band={band} selected={colour} onSelect={onColour} />
+      <Palette band={band} selectedId={paintId} onSelect={onColour} />
       {sheet && (
         <Overlay onClose={() => setSheet(null)}>
           {sheet === 'packs' && <Packs band={band} card={card.index} />}
@@ -85,7 +89,7 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
             <ToolsSheet
               design={design}
               cardIndex={card.index}
-              colourNumber={colourNumber}
+              yarn={yarn}
               onAdd={(step) =>
                 edit((old) => addCardAfter(old, card.index, newId(), step), card.index + 1)
               }
@@ -95,8 +99,8 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
               }
               onFill={() =>
                 overwrite(
-                  (old) => fillCard(old, card.index, colour.id),
-                  `Filled card ${cardNumber} with colour ${colourNumber}.`,
+                  (old) => fillCard(old, card.index, paintId),
+                  `Filled card ${cardNumber} with ${yarn.title.toLowerCase()}.`,
                 )
               }
               onAlternate={() => overwrite(alternateSlants, 'The slants now alternate.')}

@@ -1,4 +1,5 @@
-import { stitchAngle, visibleHole, type Cloth } from '../weaving/stitches';
+import { colours } from '../theme/tokens';
+import { EMPTY_HOLE, stitchAngle, visibleHole, type Cloth } from '../weaving/stitches';
 import type { TurnCounter } from '../weaving/turns';
 
 /** One card by one pick, in scene units. Even numbers keep every coordinate whole. */
@@ -16,7 +17,8 @@ export const FLOAT_SIZE = 5;
 export interface Scene {
   width: number;
   height: number;
-  layers: { hex: string; floats: Floats }[];
+  /** The weft shows where an empty hole is on top. It is flat, as there is no stitch to outline. */
+  layers: { hex: string; floats: Floats; weft: boolean }[];
 }
 
 const HALF = CELL.height / 2;
@@ -36,7 +38,8 @@ function countsOver(countAt: TurnCounter, first: number, last: number): number[]
  * before pick 1 and after `end`, the card is taken to turn on the same way.
  */
 export function bandScene(cloth: Cloth, first: number, last: number, end = last): Scene {
-  const floatsByColour = new Map<string, Floats>(cloth.palette.map(({ id }) => [id, []]));
+  const yarns = [{ id: EMPTY_HOLE, hex: colours.weft }, ...cloth.palette];
+  const floatsByColour = new Map<string, Floats>(yarns.map(({ id }) => [id, []]));
   const rows = last - first + 1;
   const height = rows * CELL.height;
   const countsByCounter = new Map<TurnCounter, number[]>();
@@ -67,8 +70,8 @@ export function bandScene(cloth: Cloth, first: number, last: number, end = last)
     }
   });
 
-  const layers = cloth.palette
-    .map(({ id, hex }) => ({ hex, floats: floatsByColour.get(id)! }))
+  const layers = yarns
+    .map(({ id, hex }) => ({ hex, floats: floatsByColour.get(id)!, weft: id === EMPTY_HOLE }))
     .filter(({ floats }) => floats.length > 0);
   return { width: cloth.cards.length * CELL.width, height, layers };
 }

@@ -14,8 +14,8 @@ const TALLEST = 660;
 const NUMBER_EVERY = 4;
 
 function sceneOperators({ width, height, layers }: Scene): string {
-  const painted = layers.map(({ hex, floats }) => {
-    let path = `${rgb(hex)} rg ${rgb(creaseOf(hex))} RG\n`;
+  const painted = layers.map(({ hex, floats, weft }) => {
+    let path = `${rgb(hex)} rg ${rgb(weft ? hex : creaseOf(hex))} RG\n`;
     for (let at = 0; at < floats.length; at += FLOAT_SIZE) {
       const left = floats[at];
       const right = left + CELL.width;

@@ -1,11 +1,11 @@
 import { inkOn } from '../drawing/shades';
 import { colours } from '../theme/tokens';
-import { yarnInHole } from '../weaving/colours';
 import { threadsOfColour } from '../weaving/paletteEdits';
-import { HOLES } from '../weaving/stitches';
+import { EMPTY_HOLE, HOLES } from '../weaving/stitches';
 import type { Design } from '../weaving/types';
 import { colourName, counted } from '../words/counts';
 import { packLabels } from '../words/packLabels';
+import { yarnInHole } from '../words/yarns';
 import { LEFT, WIDTH, type Paper } from './Paper';
 
 const CELL = 17;
@@ -30,8 +30,8 @@ export function printThreading(paper: Paper, { cards, palette, packs }: Design):
       };
       put(0, `${first + column + 1}`);
       holes.forEach((_, holeIndex) => {
-        const { colour, number } = yarnInHole(palette, card, holeIndex);
-        put(1 + holeIndex, `${number}`, colour.hex);
+        const { mark, hex } = yarnInHole(palette, card, holeIndex);
+        put(1 + holeIndex, mark, hex);
       });
       put(5, slant, slant === 'S' ? colours.white : colours.sunken);
       put(6, packLabels(packs)[packs.findIndex(({ id }) => id === packId)], colours.white);
@@ -49,4 +49,6 @@ export function printColourKey(paper: Paper, design: Design): void {
     paper.text(words, LEFT + LABEL_WIDTH, paper.y + 10, { size: 9, within: WIDTH - LABEL_WIDTH });
     paper.y += CELL;
   });
+  if (threadsOfColour(design, EMPTY_HOLE) > 0)
+    paper.paragraph('× is an empty hole: leave it unthreaded.');
 }

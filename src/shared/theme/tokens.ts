@@ -14,6 +14,7 @@ export const colours = {
   flip: '#0F6B72',
   unweaving: '#3D2A52',
   unweavingWash: '#E4D9F0',
+  weft: '#C4BCAE',
   backTurn: '#D5CAB5',
   scrim: 'rgba(38, 30, 22, 0.5)',
   white: '#FFFFFF',

@@ -1,5 +1,3 @@
-import type { Card, Colour } from './types';
-
 export const YARN_PRESETS = [
   { hex: '#2F4F7F', name: 'Woad' },
   { hex: '#F2E6C9', name: 'Natural' },
@@ -31,17 +29,6 @@ const PACK_COLOURS = [
   '#2F3E4E',
   '#1C6A96',
 ];
-
-/** A colour with its place in the palette, from 1. */
-export interface Yarn {
-  colour: Colour;
-  number: number;
-}
-
-export function yarnInHole(palette: Colour[], card: Card, holeIndex: number): Yarn {
-  const index = palette.findIndex(({ id }) => id === card.holes[holeIndex]);
-  return { colour: palette[index], number: index + 1 };
-}
 
 /** Empty for a shade that is no preset. */
 export function presetName(hex: string | undefined): string {

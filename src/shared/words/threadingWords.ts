@@ -1,8 +1,8 @@
-import { yarnInHole } from '../weaving/colours';
 import { range } from '../weaving/lists';
 import { HOLES } from '../weaving/stitches';
 import type { Design, Pack, Slant } from '../weaving/types';
 import { cardsPhrase } from './counts';
+import { yarnInHole } from './yarns';
 
 /** S passes from far left to near right, and a card's letters run clockwise on its left face. */
 export const THREADING_SIDES: Record<Slant, { headline: string; detail: string }> = {
@@ -22,8 +22,8 @@ export const SWAP_HINT =
 export function spokenCard({ cards, palette }: Design, cardIndex: number): string {
   const card = cards[cardIndex];
   const holes = HOLES.map((letter, holeIndex) => {
-    const { colour, number } = yarnInHole(palette, card, holeIndex);
-    return `${letter}, ${colour.label || `colour ${number}`}.`;
+    const { label, title } = yarnInHole(palette, card, holeIndex);
+    return `${letter}, ${label || title.toLowerCase()}.`;
   });
   const side = THREADING_SIDES[card.slant].headline;
   return `Card ${cardIndex + 1} of ${cards.length}. ${holes.join(' ')} ${side}.`;
