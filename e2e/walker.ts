@@ -1,7 +1,8 @@
 import { NOW } from '../testing/bands';
 import { Driver } from '../testing/driver';
 
-const BETWEEN_TAPS_MS = 150;
+// With these, no step ends just as a toast runs out, which the two pages could see differently.
+const BETWEEN_TAPS_MS = 210;
 const PAUSE_MS = 450;
 
 /** Runs in the page. A kind is a name without its numbers and its state. */
