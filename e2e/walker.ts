@@ -1,9 +1,10 @@
 import { NOW } from '../testing/bands';
 import { Driver } from '../testing/driver';
 
-// With these, no step ends just as a toast runs out, which the two pages could see differently.
-const BETWEEN_TAPS_MS = 210;
+const BETWEEN_TAPS_MS = 150;
 const PAUSE_MS = 450;
+// The same on both pages, and a toast from either tap runs out within the same step.
+const STEP_MS = 1100;
 
 /** Runs in the page. A kind is a name without its numbers and its state. */
 function installEyes() {
@@ -102,7 +103,7 @@ export class Walker {
   async doubleTap({ index }) {
     const point = await this.page.evaluate((at) => window.eyes.aim(at), index);
     await this.touchThenWait(point, BETWEEN_TAPS_MS);
-    await this.touchThenWait(point, PAUSE_MS);
+    await this.touchThenWait(point, STEP_MS - BETWEEN_TAPS_MS);
   }
 
   /** Once, unless the control stays put: then both taps of a double tap are meant. */
@@ -110,7 +111,7 @@ export class Walker {
     const point = await this.page.evaluate((at) => window.eyes.aim(at), index);
     await this.touchThenWait(point, PAUSE_MS);
     const again = await this.page.evaluate(() => window.eyes.stayedPut());
-    await this.touchThenWait(again && point, again ? PAUSE_MS : BETWEEN_TAPS_MS);
+    await this.touchThenWait(again && point, STEP_MS - PAUSE_MS);
   }
 
   /** Without times, and with each id replaced by its order of appearance, as ids are random. */
