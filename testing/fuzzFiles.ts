@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 import { backupText } from '../src/shared/files/libraryFile';
 import { parseBand } from '../src/shared/input/parseBand';
 import { DEFAULT_SETTINGS } from '../src/shared/storage/settings';
+import { parseSession, storedSession } from '../src/shared/storage/storedSession';
 import { attempt, Refusal } from '../src/shared/weaving/limits';
 import { loomOf, packStatesAt } from '../src/shared/weaving/loom';
 import { patternChangeOf } from '../src/shared/weaving/patternChange';
@@ -86,6 +87,8 @@ for (const seed of seeds(1500)) {
     for (const { band, weave } of contents.entries) {
       parseBand(band);
       if (!weave) continue;
+      // What is let in must also come back out of storage.
+      parseSession(JSON.parse(JSON.stringify(storedSession(weave))));
       workLoom(band, weave);
       seen.weaves++;
     }

@@ -91,7 +91,7 @@ it.each([
   ['It is damaged', ({ weave }) => (weave.currentPick = 0)],
   ['It is damaged', ({ weave }) => (weave.history.stretches[0].packs.valueOf = null)],
   ['another band', ({ weave }) => (weave.bandId = 'other')],
-  ['more changes', ({ weave }) => (weave.history.marks = Array(10_001).fill({}))],
+  ['more changes', ({ weave }) => (weave.history.marks = Array(5001).fill({}))],
   ['or twist', ({ weave }) => (weave.history.stretches[0].plan.borders.pack0 = farRoom)],
   [
     'or twist',

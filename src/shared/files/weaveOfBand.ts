@@ -6,7 +6,7 @@ import type { Band } from '../weaving/types';
 import type { WeaveHistory, WeaveSession } from '../weaving/weaveTypes';
 
 // The loom's work grows with each of these. All are far past what weaving by hand comes to.
-const MOST = { stretches: 5000, marks: 10_000, cards: 1000, quartersToWorkOff: 20_000 };
+const MOST = { stretches: 1000, marks: 5000, cards: 1000, quartersToWorkOff: 20_000 };
 
 const TOO_LARGE = 'It holds more changes or twist than the loom can follow.';
 

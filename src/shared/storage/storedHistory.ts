@@ -142,6 +142,7 @@ function hangsTogether({ from, packs, packIdByCard }: Stretch, earlier: Stretch[
     rows.size === 1 &&
     isWithin(picks, LIMITS.picks) &&
     Object.keys(packs).length <= LIMITS.packs.max &&
+    Object.values(packs).every(({ leadCardId }) => leadCardId !== '') &&
     cards.length > 0 &&
     cards.every(([cardId, packId]) => Object.hasOwn(packs, packId) && Object.hasOwn(known, cardId))
   );

@@ -35,6 +35,15 @@ it('brings any library back whole into a fresh install, and only once', async ()
   }
 });
 
+it.each(['1', '1-weaves', '2'])('brings back all that %s.db holds', async (name) => {
+  const database = nodeDatabase();
+  const file = readFileSync(`testing/formats/${name}.db`);
+  database.sqlite.deserialize(file);
+  const [old, fresh] = [await installWith([], database), await installWith()];
+  expect((await fresh.open((await old.backUp()).text)).caution).toBe(false);
+  expect(withoutIds(await fresh.stored())).toEqual(withoutIds(await old.stored()));
+});
+
 it('changes nothing that is there, and adds nothing the second time', async () => {
   for (const seed of seeds(60)) {
     const own = randomLibrary(seed);
