@@ -1,14 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import {
-  Text as NativeText,
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-} from 'react-native';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import { TARGET } from '@/shared/theme/tokens';
 import type { Turn } from '@/shared/weaving/types';
 import { turnCellName } from '@/shared/words/pickWords';
 import type { Cell } from '../grid/useStroke';
+import { TapCell } from '../ui/Tap';
 
 interface CellProps {
   pickIndex: number;
@@ -18,19 +14,17 @@ interface CellProps {
   onFlip: (pickIndex: number, cardIndex: number) => void;
 }
 
-/** A clear, bare view over the drawing. The flip itself answers the tap. */
+/** Clear, since the drawing lies under it. */
 export const ChartCell = memo(function ChartCell(props: CellProps): ReactElement {
   const { pickIndex, cardIndex, turn, over, onFlip } = props;
   return (
-    <NativeText
-      role="button"
-      aria-label={turnCellName(pickIndex, `card ${cardIndex + 1}`, turn, over)}
-      suppressHighlighting
+    <TapCell
+      name={turnCellName(pickIndex, `card ${cardIndex + 1}`, turn, over)}
       onPress={() => onFlip(pickIndex, cardIndex)}
       style={styles.cell}
     >
       {'\u00A0'}
-    </NativeText>
+    </TapCell>
   );
 });
 

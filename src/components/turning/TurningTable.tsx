@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colours, fonts, TARGET } from '@/shared/theme/tokens';
 import type { Run } from '@/shared/weaving/cardTurns';
 import { isRed, type Forecast } from '@/shared/weaving/forecast';
@@ -13,6 +13,7 @@ import { turnCellName } from '@/shared/words/pickWords';
 import { Grid } from '../grid/Grid';
 import { TONE_INKS } from '../twist/tones';
 import { layout } from '../ui/layout';
+import { TapCell } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import type { Focus } from '../ui/useScrollWindow';
 import { useStableCallback } from '../ui/useStableCallback';
@@ -35,20 +36,16 @@ interface CellProps {
   onFlip: (pickIndex: number, packIndex: number) => void;
 }
 
-/** One bare view, as Balance redraws a screenful of them. The flip itself answers the tap. */
 const TurnCell = memo(function TurnCell(props: CellProps) {
   const { pickIndex, packIndex, packName, turn, over, width, onFlip } = props;
   return (
-    <NativeText
-      role="button"
-      aria-label={turnCellName(pickIndex, packName, turn, over)}
-      allowFontScaling={false}
-      suppressHighlighting
+    <TapCell
+      name={turnCellName(pickIndex, packName, turn, over)}
       onPress={() => onFlip(pickIndex, packIndex)}
       style={[styles.cell, turn === 'B' && styles.back, over && styles.over, { width }]}
     >
       {over ? `${turn} !` : turn}
-    </NativeText>
+    </TapCell>
   );
 });
 

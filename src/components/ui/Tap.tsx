@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  Text,
   type PressableProps,
   type StyleProp,
+  type TextStyle,
   type ViewStyle,
 } from 'react-native';
 import { noteTap } from './secondTap';
@@ -28,6 +30,32 @@ export function Tap({ style, disabled, onPress, ...rest }: Props): ReactElement 
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
+  );
+}
+
+interface CellProps {
+  name: string;
+  onPress: () => void;
+  style: StyleProp<TextStyle>;
+  children: string;
+}
+
+/** A tap on one bare view, for grids that redraw a screenful. The change itself answers the tap. */
+export function TapCell({ name, onPress, style, children }: CellProps): ReactElement {
+  return (
+    <Text
+      role="button"
+      aria-label={name}
+      allowFontScaling={false}
+      suppressHighlighting
+      onPress={(event) => {
+        noteTap(event);
+        onPress();
+      }}
+      style={style}
+    >
+      {children}
+    </Text>
   );
 }
 
