@@ -9,6 +9,7 @@ export function nodeDatabase(file = ':memory:') {
     execAsync: async (sql) => sqlite.exec(sql),
     runAsync: async (sql, parameters) => sqlite.prepare(sql).run(...parameters),
     getAllAsync: async (sql, parameters) => sqlite.prepare(sql).all(...parameters),
+    serializeAsync: async () => sqlite.serialize(),
     // Stays open, or a database in memory would be gone when the repository reconnects.
     closeAsync: async () => {},
     async withTransactionAsync(task) {
@@ -22,6 +23,16 @@ export function nodeDatabase(file = ':memory:') {
       }
     },
   };
+  return database;
+}
+
+/** As expo-sqlite's: it really closes, and it lacks Node's defensive mode. */
+export function expoDatabase(file = ':memory:', bytes?) {
+  const database = nodeDatabase(file);
+  const { sqlite } = database;
+  sqlite.enableDefensive(false);
+  if (bytes) sqlite.deserialize(bytes);
+  database.closeAsync = async () => void (sqlite.isOpen && sqlite.close());
   return database;
 }
 

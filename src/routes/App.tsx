@@ -12,27 +12,34 @@ import { layout } from '@/components/ui/layout';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { keepFailure, keptAs } from '@/shared/failures/failureLog';
 import { openRepository } from '@/shared/platform/openRepository';
+import { DamagedFile } from '@/shared/storage/rescue';
 import { openStore, type AppStore } from '@/shared/store/store';
 import { colours } from '@/shared/theme/tokens';
 import { CannotOpen, ScreenFailed } from './Failures';
 import { Navigator } from './Navigator';
 import { WithNotices } from './Notices';
+import { Damaged, RescueReport } from './Rescue';
 
-type Opening = { store: AppStore } | { error: unknown } | null;
+type Opening = { store: AppStore } | { damage: DamagedFile } | { error: unknown };
 
 // Android can remake the activity, and with it every component, while this module lives on.
-// The store must live on too, since it may hold a save that awaits Retry.
-let appStore: Promise<AppStore> | undefined;
+// So must the store, which may hold a save that awaits Retry, and a damaged file, which is open.
+let latest: Promise<Opening> | undefined;
 
-function openStoreOnce(): Promise<AppStore> {
-  appStore ??= openRepository()
+function openAfter(step: Promise<void>): Promise<Opening> {
+  latest = step
+    .then(openRepository)
     .then(openStore)
-    .catch((error: unknown) => {
-      keepFailure('Opening', error);
-      appStore = undefined;
-      throw error;
-    });
-  return appStore;
+    .then(
+      (store) => ({ store }),
+      (error: unknown) => {
+        if (error instanceof DamagedFile) return { damage: error };
+        keepFailure('Opening', error);
+        latest = undefined;
+        return { error };
+      },
+    );
+  return latest;
 }
 
 export function App(): ReactElement {
@@ -44,14 +51,10 @@ export function App(): ReactElement {
   useEffect(() => {
     if (fontError) keepFailure('Loading the fonts', fontError);
   }, [fontError]);
-  const [opening, setOpening] = useState<Opening>(null);
+  const [opening, setOpening] = useState<Opening | null>(null);
   const waiting = opening === null;
   useEffect(() => {
-    if (!waiting) return;
-    openStoreOnce().then(
-      (store) => setOpening({ store }),
-      (error: unknown) => setOpening({ error }),
-    );
+    if (waiting) void (latest ?? openAfter(Promise.resolve())).then(setOpening);
   }, [waiting]);
 
   const ready = opening && (fontsLoaded || fontError);
@@ -64,6 +67,12 @@ export function App(): ReactElement {
             {ready && 'error' in opening && (
               <CannotOpen error={opening.error} onRetry={() => setOpening(null)} />
             )}
+            {ready && 'damage' in opening && (
+              <Damaged
+                damage={opening.damage}
+                onChoose={(choice) => void openAfter(choice()).then(setOpening)}
+              />
+            )}
             {ready && 'store' in opening && (
               <Provider store={opening.store}>
                 <WithNotices>
@@ -73,6 +82,7 @@ export function App(): ReactElement {
                   >
                     <Navigator />
                   </ErrorBoundary>
+                  <RescueReport />
                 </WithNotices>
               </Provider>
             )}

@@ -20,7 +20,7 @@ export function CannotOpen({
     <Message
       icon="caution"
       title="Your bands could not be opened"
-      text={`${cause} Nothing has been changed or deleted.`}
+      text={`${cause} Nothing has been deleted.`}
     >
       <Button kind="primary" title="Retry" onPress={onRetry} />
       <FailureDetails />

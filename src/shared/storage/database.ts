@@ -8,3 +8,22 @@ export interface Database {
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
   closeAsync(): Promise<void>;
 }
+
+export interface MemoryDatabase extends Database {
+  serializeAsync(): Promise<Uint8Array>;
+}
+
+/** Gives an empty database, or one that holds a copy of a file's bytes. */
+export type OpenInMemory = (bytes?: Uint8Array) => Promise<MemoryDatabase>;
+
+export const DATABASE_NAME = 'bands.db';
+
+/** The database in use and the damaged ones kept beside it, as files. */
+export interface DatabaseFiles {
+  /** The names of those kept aside, in any order. Other names may be among them. */
+  names(): Promise<string[]>;
+  /** With what its write-ahead log adds. Leaves both as they are. */
+  read(name: string): Promise<Uint8Array>;
+  /** Gives the file in use this name, and closes it. Cut short, it is still in use or wholly kept. */
+  setAside(damaged: Database, name: string): Promise<void>;
+}

@@ -143,6 +143,18 @@ function upgraded(row: OldRow, band: Band): WeaveSession {
   return parseSession(storedSession({ ...session, lastWoven }));
 }
 
+/** Null unless the band has a weave that is still in format 1. Throws if that is not whole. */
+export async function readFormat1Weave(
+  database: Database,
+  band: Band,
+): Promise<WeaveSession | null> {
+  const [row] = await database.getAllAsync<OldRow>(
+    "SELECT * FROM sessions WHERE band_id = ? AND history ->> 'threading' IS NOT NULL",
+    [band.id],
+  );
+  return row ? upgraded(row, band) : null;
+}
+
 /** A weave that cannot be read is left as it is, and the others go ahead. */
 export async function upgradeFormat1Weaves(database: Database): Promise<void> {
   for (const row of await database.getAllAsync<OldRow>('SELECT * FROM sessions', [])) {

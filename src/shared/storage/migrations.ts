@@ -52,18 +52,37 @@ const MIGRATIONS = [
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
+export const UPGRADES = MIGRATIONS.slice(1);
 
 export class NewerFormat extends Error {}
 
-export async function prepareDatabase(database: Database): Promise<void> {
+// A number past this is no version that the app will reach, but damage.
+const LAST_LIKELY_VERSION = 1000;
+
+export function refuseNewerFormat(found: number): void {
+  if (found > FORMAT_VERSION && found <= LAST_LIKELY_VERSION) {
+    throw new NewerFormat(`Storage format ${found} is newer than ${FORMAT_VERSION}`);
+  }
+}
+
+/** 0 for a database with nothing in it yet. Only reads. */
+export async function formatOf(database: Database): Promise<number> {
   const [{ user_version: found }] = await database.getAllAsync<{ user_version: number }>(
     'PRAGMA user_version',
     [],
   );
+  refuseNewerFormat(found);
+  if (found < 0 || found > FORMAT_VERSION) throw new Error(`Version ${found} is malformed`);
+  return found;
+}
+
+/** `fill` writes a new database's first rows, in the transaction that makes its tables. */
+export async function prepareDatabase(
+  database: Database,
+  fill?: () => Promise<void>,
+): Promise<void> {
   // Checked first, because even the journal mode would be a write to a file we do not understand.
-  if (found > FORMAT_VERSION) {
-    throw new NewerFormat(`Storage format ${found} is newer than ${FORMAT_VERSION}`);
-  }
+  const found = await formatOf(database);
   await database.execAsync(
     'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
   );
@@ -72,6 +91,7 @@ export async function prepareDatabase(database: Database): Promise<void> {
     await database.execAsync(MIGRATIONS.slice(found).join(';'));
     // After the tables, since it reads and writes them as today's code does.
     if (found === 1) await upgradeFormat1Weaves(database);
+    await fill?.();
     await database.execAsync(`PRAGMA user_version = ${FORMAT_VERSION}`);
   });
 }
