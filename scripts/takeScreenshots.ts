@@ -36,12 +36,12 @@ async function takeScreenshots() {
   };
   await app.edit(diamonds);
   await shoot();
-  await app.tap('Turning', 'Reverse Border', 'Show pick 17');
+  await app.tap('Turning', 'By card', 'Zoom out');
   await shoot();
-  await app.tap('Reverse Border');
+  await app.tap('Reverse Border', 'Reverse for me');
   await shoot();
-  await app.tap('Done', 'Preview', 'Start weaving');
-  await app.jumpTo(27);
+  await app.tap('Apply', 'Preview', 'Start weaving', 'By card');
+  await app.jumpTo(47);
   await shoot();
 
   const images = shots.map((png) => `<img src="data:image/png;base64,${png}" style="margin:8px">`);
