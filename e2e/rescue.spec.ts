@@ -38,7 +38,7 @@ test.beforeEach(async ({ app }) => {
 test('damaged weaves are told once, and their bands can be woven, edited and deleted', async ({
   app,
 }) => {
-  const file = damage.rootZeroed(library.bytes, 'sessions');
+  const file = damage.tableZeroed(library.bytes, 'sessions');
   await openDamaged(app, file);
   await expect(app.text('40 bands and 0 weaves came back.')).toBeVisible();
   await expect(app.text('6 weaves could not be read: “Band 1”, “Band 2”')).toBeVisible();
@@ -59,6 +59,15 @@ test('a file cut short gives back its bands, and the weaves that are left', asyn
     bands: library.bands,
     sessions: library.sessions.slice(0, 5),
   });
+});
+
+test('tables that have lost their root pages come back whole', async ({ app }) => {
+  const roots = ['bands', 'sessions'].map((table) => damage.pagesOf(library.bytes, table)[0]);
+  await openDamaged(app, roots.reduce(damage.zeroed, library.bytes));
+  await expect(app.text('40 bands and 6 weaves came back.')).toBeVisible();
+  const { bands, sessions } = await app.stored();
+  expect(bands).toEqual(expect.arrayContaining(library.bands));
+  expect(sessions).toEqual(expect.arrayContaining(library.sessions));
 });
 
 for (const [whose, file] of [
@@ -99,7 +108,7 @@ test('where bands would be lost the weaver chooses, and a rescue names them', as
 });
 
 test('starting afresh keeps each damaged file aside', async ({ app }) => {
-  const files = [damage.NO_DATABASE, damage.rootZeroed(library.bytes, 'bands')];
+  const files = [damage.NO_DATABASE, damage.tableZeroed(library.bytes, 'bands')];
   for (const file of files) {
     await openDamaged(app, file);
     await expect(app.text('No band in it can be read.')).toBeVisible();

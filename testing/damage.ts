@@ -66,6 +66,7 @@ export function pagesOf(bytes, table) {
 export const zeroed = (bytes, page) => Buffer.from(bytes).fill(0, (page - 1) * PAGE, page * PAGE);
 export const lastPageZeroed = (bytes, table) => zeroed(bytes, pagesOf(bytes, table).at(-1));
 export const rootZeroed = (bytes, table) => zeroed(bytes, pagesOf(bytes, table)[0]);
+export const tableZeroed = (bytes, table) => pagesOf(bytes, table).reduce(zeroed, bytes);
 export const cutShort = (bytes, pages = 1) => bytes.subarray(0, -pages * PAGE);
 export const headerDestroyed = (bytes) => Buffer.from(bytes).fill('x', 0, 100);
 export const NO_DATABASE = Buffer.alloc(8192, 'not a database');

@@ -9,6 +9,7 @@ export function nodeDatabase(file = ':memory:') {
     execAsync: async (sql) => sqlite.exec(sql),
     runAsync: async (sql, parameters) => sqlite.prepare(sql).run(...parameters),
     getAllAsync: async (sql, parameters) => sqlite.prepare(sql).all(...parameters),
+    getFirstAsync: async (sql) => sqlite.prepare(sql).get() ?? null,
     serializeAsync: async () => sqlite.serialize(),
     // Stays open, or a database in memory would be gone when the repository reconnects.
     closeAsync: async () => {},

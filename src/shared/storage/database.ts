@@ -10,6 +10,7 @@ export interface Database {
 }
 
 export interface MemoryDatabase extends Database {
+  getFirstAsync<Row>(sql: string): Promise<Row | null>;
   serializeAsync(): Promise<Uint8Array>;
 }
 

@@ -5,6 +5,7 @@ import { prepareDatabase, refuseNewerFormat } from './migrations';
 const MAGIC = 'SQLite format 3\0';
 const PAGE_SIZE_AT = 16;
 const PAGE_COUNT_AT = 28;
+const FREE_PAGES_AT = 32;
 const USER_VERSION_AT = 60;
 const HEADER_BYTES = 100;
 
@@ -19,6 +20,8 @@ function headerOf(bytes: Uint8Array): DataView | null {
   const whole = magic === MAGIC && bytes.length >= HEADER_BYTES;
   return whole ? new DataView(bytes.buffer, bytes.byteOffset, HEADER_BYTES) : null;
 }
+
+export const knowsFreePages = (bytes: Uint8Array): boolean => headerOf(bytes) !== null;
 
 /** SQLite will not tell the version of a file that has been cut short. */
 export function refuseNewerFile(bytes: Uint8Array): void {
@@ -49,6 +52,8 @@ export function mendedCopies(bytes: Uint8Array, open: OpenInMemory): (() => Prom
     const copy = new Uint8Array(pages * pageSize);
     copy.set(bytes);
     copy.set((await blankFile(pageSize, open)).subarray(0, replaced));
+    const freePages = bytes.subarray(FREE_PAGES_AT, FREE_PAGES_AT + 8);
+    if (knowsFreePages(bytes)) copy.set(freePages, FREE_PAGES_AT);
     // With no count of pages, SQLite goes by the file's length.
     return copy.fill(0, PAGE_COUNT_AT, PAGE_COUNT_AT + 4);
   };

@@ -139,7 +139,7 @@ describe.each([
   });
 
   it('opens every band without its weaves, to edit, weave and delete', async () => {
-    const { repository, bands, note } = await rescued(damage.rootZeroed(bytes, 'sessions'));
+    const { repository, bands, note } = await rescued(damage.tableZeroed(bytes, 'sessions'));
     expect(bands).toHaveLength(before.bands.length);
     expect(note).toContain(`${before.sessions.length} weaves could not be read: “`);
     const band = { ...byId(bands)[before.sessions[0].bandId], name: 'Edited' };
@@ -160,6 +160,18 @@ describe.each([
     const left = (table === 'sessions' ? sessions : bands).length;
     expect(left).toBeLessThan(before[table === 'sessions' ? 'sessions' : 'bands'].length);
     expect(left > 0).toBe(pages.length > 1);
+  });
+
+  it.each(['bands', 'sessions'])('finds the rows of %s without its root page', async (table) => {
+    const { note } = await rescued(damage.rootZeroed(bytes, table));
+    expect(note).toContain('Nothing was lost.');
+  });
+
+  // These keep a row in the root page between each two of their other pages.
+  it.each(['cards', 'picks'])('loses only the bands in the root page of %s', async (table) => {
+    const { bands } = await rescued(damage.rootZeroed(bytes, table));
+    const rowsInRoot = damage.pagesOf(bytes, table).length - 2;
+    expect(before.bands.length - bands.length).toBeLessThanOrEqual(rowsInRoot);
   });
 
   it('keeps most with a page cut off the end', async () => {
@@ -198,6 +210,19 @@ it('keeps every band when the page cut off held only weaves', async () => {
     asked: false,
     note: '40 bands and 5 weaves came back.\n1 weave could not be read: “Band 6”.',
   });
+});
+
+it.each([
+  ['are known', (file) => file, 20],
+  ['have lost their list', (file) => damage.zeroed(file, file.readUInt32BE(32)), 0],
+  ['have lost their header', damage.headerDestroyed, 0],
+])('brings no deleted weave back from free pages that %s', async (_, harm, weaves) => {
+  const { bands } = library;
+  const sql = 'DELETE FROM sessions WHERE rowid > 20';
+  const file = await databaseOf({ bands, sessions: bands.map((band) => weaveAt(band, 12)), sql });
+  install(harm(damage.rootZeroed(file, 'sessions')));
+  const { sessions } = await start();
+  expect(sessions).toHaveLength(weaves);
 });
 
 it('writes nothing until the weaver chooses, and never keeps one file over another', async () => {

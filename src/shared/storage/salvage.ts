@@ -2,11 +2,12 @@ import { keptAs } from '../failures/failureLog';
 import type { Band } from '../weaving/types';
 import type { WeaveSession } from '../weaving/weaveTypes';
 import { readBand } from './bandRows';
-import type { Database, OpenInMemory } from './database';
+import type { Database, MemoryDatabase, OpenInMemory } from './database';
 import { readFormat1Weave } from './format1Weaves';
-import { mendedCopies } from './mendedCopies';
+import { knowsFreePages, mendedCopies } from './mendedCopies';
 import { UPGRADES } from './migrations';
 import { readSession } from './sessionRows';
+import { adoptStrayPages } from './strayPages';
 
 export interface Tally {
   whole: number;
@@ -84,24 +85,25 @@ async function readWeave(database: Database, band: Band): Promise<WeaveSession |
   return (await readFormat1Weave(database, band)) ?? readSession(database, band.id);
 }
 
-async function readAll(database: Database): Promise<Salvage> {
+async function readAll(database: MemoryDatabase, withStrays: boolean): Promise<Salvage> {
   await database.execAsync('PRAGMA temp_store = MEMORY; PRAGMA cell_size_check = ON');
   const listed = await shadow(database, 'bands', 'id');
   const woven = await shadow(database, 'sessions', 'band_id');
+  const elsewhere = listed.allCounted ? [] : await bandIdsElsewhere(database);
+  if (withStrays) await adoptStrayPages(database).catch(unread);
   // Gives an older format's copies today's columns. It fails where they have them already.
   for (const upgrade of UPGRADES) await database.execAsync(upgrade).catch(() => null);
-  const elsewhere = listed.allCounted ? [] : await bandIdsElsewhere(database);
   const named = await rowsOf<{ id: string; name: unknown }>(database, 'SELECT id, name FROM bands');
   const names = new Map(named?.map(({ id, name }) => [id, typeof name === 'string' ? name : null]));
 
-  const bandIds = new Set([...listed.ids, ...(elsewhere ?? [])]);
+  const bandIds = new Set([...listed.ids, ...names.keys(), ...(elsewhere ?? [])]);
   const bands = new Map<string, Band>();
   const sessions = new Map<string, WeaveSession>();
   for (const id of bandIds) {
     const band = await readBand(database, id).catch(unread);
     if (!band) continue;
     bands.set(id, band);
-    const session = woven.ids.has(id) && (await readWeave(database, band).catch(unread));
+    const session = await readWeave(database, band).catch(unread);
     if (session) sessions.set(id, session);
   }
 
@@ -127,7 +129,7 @@ export async function salvage(bytes: Uint8Array, open: OpenInMemory): Promise<Sa
   let best: Salvage = { bands: [], sessions: [], tallies: { bands: NONE, weaves: NONE } };
   for (const mend of mendedCopies(bytes, open)) {
     const database = await open(await mend());
-    const found = await readAll(database).catch(unread);
+    const found = await readAll(database, knowsFreePages(bytes)).catch(unread);
     await database.closeAsync();
     if (found?.bands.length) return found;
     if (found && found.tallies.bands.lost.length > best.tallies.bands.lost.length) best = found;
