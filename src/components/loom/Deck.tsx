@@ -1,6 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
-import { fittedHeadline, LINE_HEIGHT, type DeckLayout } from '@/shared/drawing/deckLayout';
+import {
+  cardFontSize,
+  fittedHeadline,
+  LINE_HEIGHT,
+  type DeckLayout,
+} from '@/shared/drawing/deckLayout';
 import { colours, fonts } from '@/shared/theme/tokens';
 import { range } from '@/shared/weaving/lists';
 import type { CardStep } from '@/shared/weaving/loom';
@@ -59,7 +64,7 @@ const DeckCard = memo(function DeckCard({ cardIndex, layout, turn, changed, flip
           width: cardWidth - 1,
           height,
           lineHeight: height - 2,
-          fontSize: Math.floor(Math.min(20, height - 3, (cardWidth - 3) / 1.15)),
+          fontSize: Math.min(20, height - 3, cardFontSize(cardWidth - 3)),
         },
       ]}
     >

@@ -46,6 +46,11 @@ export interface DeckLayout {
   height: number;
 }
 
+/** The largest size at which two digits fit across. If they wrapped, card 12 would read as 1. */
+export function cardFontSize(width: number): number {
+  return Math.floor(width / emsOf('80'));
+}
+
 const WIDEST_CARD = 40;
 // For each font size: the least width of a card, and the height of a row of cards.
 const CARD_SIZES = [

@@ -1,8 +1,8 @@
-// Noto Sans SemiBold, in ems and rounded up. Lists of cards are broken into lines here, because a
-// text engine would also break them at the dash of a range.
+// Lists of cards are broken into lines here, because a text engine would also break them at the
+// dash of a range. Noto Sans SemiBold in ems, and 4% more: Android rounds a size up to whole pixels.
 const LETTER = 0.62;
-const DIGIT = 0.58;
-const WIDTHS: Record<string, number> = { ',': 0.29, ' ': 0.27, '–': 0.51 };
+const DIGIT = 0.6;
+const WIDTHS: Record<string, number> = { ',': 0.29, ' ': 0.27, '–': 0.52 };
 
 export function emsOf(text: string): number {
   let ems = 0;
