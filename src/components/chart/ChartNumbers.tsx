@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colours, TARGET } from '@/shared/theme/tokens';
 import { isInRun, type Run } from '@/shared/weaving/cardTurns';
 import { handleName } from '../grid/Handle';
-import { Text } from '../ui/Text';
+import { TapCell } from '../ui/Tap';
+import { Text, textStyles } from '../ui/Text';
 import type { ScrollWindow } from '../ui/useScrollWindow';
 
 export const HEADER_HEIGHT = 22;
@@ -30,7 +31,6 @@ export function CardNumbers({ across }: { across: ScrollWindow }): ReactElement[
 
 interface NumberProps {
   pickIndex: number;
-  top: number;
   size: number;
   selected: boolean;
   added: boolean;
@@ -38,33 +38,28 @@ interface NumberProps {
 }
 
 const PickNumber = memo(function PickNumber(props: NumberProps): ReactElement {
-  const { pickIndex, top, size, selected, added, onSelect } = props;
+  const { pickIndex, size, selected, added, onSelect } = props;
   // The target fills the row, and a border of the ground's colour trims what is lit.
   const inset = Math.max(0, (size - LIT_HEIGHT) / 2);
   return (
-    <Text
-      role="button"
-      aria-label={handleName('pick', pickIndex, added, selected)}
-      suppressHighlighting
+    <TapCell
+      name={handleName('pick', pickIndex, added, selected)}
       onPress={() => onSelect(pickIndex)}
-      preset="tag"
-      colour={selected ? colours.paper : colours.quiet}
       style={[
+        textStyles.tag,
         styles.pick,
         added && styles.added,
         selected && styles.selected,
         {
-          top,
           height: size,
           lineHeight: size - 2 * inset,
           borderTopWidth: inset,
           borderBottomWidth: inset,
         },
       ]}
-      allowFontScaling={false}
     >
-      {added ? `+${pickIndex + 1}` : pickIndex + 1}
-    </Text>
+      {`${added ? '+' : ''}${pickIndex + 1}`}
+    </TapCell>
   );
 });
 
@@ -75,14 +70,13 @@ interface Props {
   onSelect: (pickIndex: number) => void;
 }
 
-export function PickNumbers({ down, selected, addedFrom, onSelect }: Props): ReactElement[] {
-  return down.mounted.map((row) => {
+export function PickNumbers({ down, selected, addedFrom, onSelect }: Props): ReactElement {
+  const numbers = down.mounted.map((row) => {
     const pickIndex = down.count - 1 - row;
     return (
       <PickNumber
         key={down.keyOf(row)}
         pickIndex={pickIndex}
-        top={row * down.size}
         size={down.size}
         selected={isInRun(pickIndex, selected)}
         added={pickIndex >= (addedFrom ?? Infinity)}
@@ -90,13 +84,20 @@ export function PickNumbers({ down, selected, addedFrom, onSelect }: Props): Rea
       />
     );
   });
+  return <View style={{ marginTop: down.mounted[0] * down.size }}>{numbers}</View>;
 }
 
-const number = { position: 'absolute', width: TARGET, textAlign: 'center' } as const;
+const number = { width: TARGET, textAlign: 'center' } as const;
 
 const styles = StyleSheet.create({
-  card: { ...number, bottom: 2 },
-  pick: { ...number, userSelect: 'none', borderWidth: 3, borderColor: colours.ground },
+  card: { ...number, position: 'absolute', bottom: 2 },
+  pick: {
+    ...number,
+    color: colours.quiet,
+    userSelect: 'none',
+    borderWidth: 3,
+    borderColor: colours.ground,
+  },
   added: { backgroundColor: colours.cautionWash },
-  selected: { backgroundColor: colours.ink },
+  selected: { color: colours.paper, backgroundColor: colours.ink },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   Text,
@@ -42,6 +43,16 @@ interface CellProps {
 
 /** A tap on one bare view, for grids that redraw a screenful. The change itself answers the tap. */
 export function TapCell({ name, onPress, style, children }: CellProps): ReactElement {
+  // VoiceOver keeps a Text's first name and place until its words change, and would press there.
+  if (Platform.OS === 'ios') {
+    return (
+      <Tap aria-label={name} onPress={onPress}>
+        <Text allowFontScaling={false} style={style}>
+          {children}
+        </Text>
+      </Tap>
+    );
+  }
   return (
     <Text
       role="button"
