@@ -97,7 +97,7 @@ export function TwistRail(props: Props): ReactElement {
   const flagged = states.filter(({ alert }) => isFlagged(alert));
   const alerts = [...flagged, ...states.filter(({ alert }) => alert && !isFlagged(alert))];
   const news = reversalNews(states, pick);
-  const standing = standingNews(states) ?? undefined;
+  const turned = standingNews(states);
   const flips = toFlip.length > 0;
   const flipping = [cardsPhrase(toFlip).toLowerCase(), counted(toFlip.length, 'card')].map(
     (cards) => `Flip ${cards}, then turn`,
@@ -109,7 +109,7 @@ export function TwistRail(props: Props): ReactElement {
   const room = width - 2 * space.m - TARGET - 2 * space.xs;
   const slots = room >= 2 * NARROWEST * textScale || note ? 2 : 1;
   const crowded =
-    slots === 2 && alerts.length + [note, now ?? news ?? standing].filter(Boolean).length > 1;
+    slots === 2 && alerts.length + [note, now ?? news ?? turned[0]].filter(Boolean).length > 1;
   const slot = crowded ? room / 2 : room;
   const itemOf = (state: PackState): Item => {
     const { name } = state.pack;
@@ -123,6 +123,7 @@ export function TwistRail(props: Props): ReactElement {
     );
   };
 
+  const standing = turned[0] && firstThatFits(turned, slot / fontSizeOf('tag', textScale), 1);
   const status = news?.text ?? standing;
   const items: Item[] = alerts.slice(0, 1).map(itemOf);
   if (note) items.unshift({ look: 'caution', text: `${note} ›`, name: note, target: 'notes' });
@@ -143,7 +144,7 @@ export function TwistRail(props: Props): ReactElement {
       ))}
       {shown.length === 0 && (
         <Text preset="small" colour={colours.quiet} style={[layout.fill, layout.centredText]}>
-          No twist to deal with
+          No twist to deal with{byCard && '\nA dark card has changed direction'}
         </Text>
       )}
       {(byCard || unseen > 0) && (

@@ -30,8 +30,10 @@ interface CellProps {
   onPress: (cardIndex: number, row: number) => void;
 }
 
-const HoleCell = memo(function HoleCell(props: CellProps & Pick<Yarn, 'hex' | 'mark' | 'title'>) {
-  const { cardIndex, row, hex, mark, title, onPress } = props;
+const HoleCell = memo(function HoleCell(
+  props: CellProps & Pick<Yarn, 'hex' | 'mark' | 'title' | 'empty'>,
+) {
+  const { cardIndex, row, hex, mark, title, empty, onPress } = props;
   return (
     <Tap
       aria-label={`Card ${cardIndex + 1} hole ${HOLES[row]}, ${title.toLowerCase()}`}
@@ -40,10 +42,17 @@ const HoleCell = memo(function HoleCell(props: CellProps & Pick<Yarn, 'hex' | 'm
     >
       <View style={styles.art}>
         <Svg aria-hidden width={36} height={36}>
-          <Circle cx={18} cy={18} r={17} fill={hex} stroke={colours.outline} />
+          <Circle
+            cx={18}
+            cy={18}
+            r={17}
+            fill={hex}
+            stroke={colours.outline}
+            strokeDasharray={empty ? '3 4' : undefined}
+          />
         </Svg>
       </View>
-      <Text preset="tag" colour={inkOn(hex)}>
+      <Text preset={empty ? 'large' : 'tag'} colour={inkOn(hex)}>
         {mark}
       </Text>
     </Tap>
@@ -141,8 +150,8 @@ export function ThreadingGrid(props: Props): ReactElement {
       const { name, displayHex } = design.packs[packIndex];
       return <PackCell {...cell} name={name} label={labels[packIndex]} hex={displayHex} />;
     }
-    const { hex, mark, title } = yarnInHole(design.palette, design.cards[cardIndex], row);
-    return <HoleCell {...cell} hex={hex} mark={mark} title={title} />;
+    const { hex, mark, title, empty } = yarnInHole(design.palette, design.cards[cardIndex], row);
+    return <HoleCell {...cell} hex={hex} mark={mark} title={title} empty={empty} />;
   };
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colours, radius, space, TARGET } from '@/shared/theme/tokens';
-import { isRed, type PackForecast } from '@/shared/weaving/forecast';
-import { flagSummary } from '@/shared/words/editorTwist';
+import { isRed, type Forecast } from '@/shared/weaving/forecast';
+import { warpingWarning } from '@/shared/words/editorTwist';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Tap } from '../ui/Tap';
@@ -10,14 +10,14 @@ import { Text } from '../ui/Text';
 import { ReverseBadge } from './ReverseBadge';
 
 interface Props {
-  passing: PackForecast[];
+  forecast: Forecast;
   onPress: () => void;
 }
 
 /** Stands between the weaver and the warp while any pack will pass the limit. */
-export function FlagBanner({ passing, onPress }: Props): ReactElement {
-  const text = `${flagSummary(passing.map(({ pack }) => pack))}. See why before you warp.`;
-  const red = passing.some(isRed);
+export function FlagBanner({ forecast, onPress }: Props): ReactElement {
+  const text = warpingWarning(forecast);
+  const red = forecast.passing.some(isRed);
   const ink = red ? colours.deepDanger : colours.caution;
   return (
     <Tap aria-label={text} onPress={onPress} style={[styles.banner, red && styles.red]}>

@@ -61,7 +61,7 @@ export const TwistRow = memo(function TwistRow(props: Props): ReactElement {
       <Button
         title="Balance"
         name={`Balance ${name}`}
-        kind={harmful ? 'plain' : tone === 'danger' ? 'primary' : 'outlined'}
+        kind={harmful || net === 0 ? 'plain' : tone === 'danger' ? 'primary' : 'outlined'}
         disabled={net === 0}
         onPress={() => onBalance(packId)}
       />

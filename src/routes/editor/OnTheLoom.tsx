@@ -33,7 +33,7 @@ export function BandTitle({ band, session }: Props): ReactElement {
 export function FlipHint({ band, session }: Props): ReactElement | null {
   const [dismissed, setDismissed] = useState(false);
   const change = dismissed ? null : patternChangeOf(session, band);
-  if (!change || change === 'unknown' || change.slanted.length === 0) return null;
+  if (!change || change === 'unknown' || !change.looksFlipped) return null;
   return (
     <View style={styles.hint}>
       <Note

@@ -78,7 +78,7 @@ export function PreviewView({ project, forecast, onShowTwist }: Props): ReactEle
 
   return (
     <>
-      {passing.length > 0 && <FlagBanner passing={passing} onPress={onShowTwist} />}
+      {passing.length > 0 && <FlagBanner forecast={forecast} onPress={onShowTwist} />}
       <ZoomableBand
         {...picture}
         cloth={underside ? undersideOf(picture.cloth) : picture.cloth}

@@ -1,6 +1,7 @@
 import { forecastOf, type Project } from '../weaving/forecast';
 import { totalPicksOf } from '../weaving/session';
 import { cardNumbersOf } from '../weaving/turns';
+import { picksForLength } from '../weaving/warp';
 import { cardsPhrase, turnsPhrase } from '../words/counts';
 import { twistStatus } from '../words/editorTwist';
 import { packLabels } from '../words/packLabels';
@@ -15,6 +16,10 @@ export function printPacks(paper: Paper, { band, limitTurns, session }: Project)
   const labels = packLabels(design.packs);
   paper.heading(`Packs and their twist after one repeat (limit ${limitTurns} turns)`, 30);
   if (totalPicks !== null) paper.paragraph(`The band ends at pick ${totalPicks}.`);
+  const warpedFor = picksForLength(band.warp) ?? Infinity;
+  if (warpedFor < (totalPicks ?? 0)) {
+    paper.paragraph(`Whole repeats outrun the warp, which is cut for ${warpedFor} picks.`);
+  }
   forecast.packs.forEach(({ pack, state, net }, packIndex) => {
     const flag = state === 'reverse' ? 'REVERSE. ' : '';
     const cards = cardsPhrase(cardNumbersOf(design, pack.id));

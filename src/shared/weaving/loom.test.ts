@@ -42,7 +42,9 @@ describe('repeat FFFF', () => {
       now: true,
       text: 'Pack 1 reverses on this pick',
     });
-    expect(standingNews(packsShown(band, goToPick(session, 20)))).toBe('Pack 1 is reversed');
+    expect(standingNews(packsShown(band, goToPick(session, 20)))[0]).toBe(
+      'Now reversed: Pack 1, cards 1–2',
+    );
   });
 
   it('drops the badge once the pack is unwinding', () => {

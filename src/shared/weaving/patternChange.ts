@@ -6,6 +6,8 @@ import type { WeaveSession } from './weaveTypes';
 export interface PatternChange {
   rethreaded: number[];
   slanted: number[];
+  /** A slant alone has changed, as a weaver who has flipped a card might write it. */
+  looksFlipped: boolean;
   repacked: number[];
   /** Cards that turn otherwise on a row that both repeats have. */
   turned: number[];
@@ -31,9 +33,12 @@ function designChange(was: Design, is: Design): Omit<PatternChange, 'total'> {
   const [oldTurns, newTurns] = [turnsByPack(was), turnsByPack(is)];
   const rows = { was: was.packs[0].turns.length, is: is.packs[0].turns.length };
   const shared = Math.min(rows.was, rows.is);
+  const rethreaded = cardsWhere((card, old) => card.holes.join() !== old.holes.join());
+  const slanted = cardsWhere((card, old) => card.slant !== old.slant);
   return {
-    rethreaded: cardsWhere((card, old) => card.holes.join() !== old.holes.join()),
-    slanted: cardsWhere((card, old) => card.slant !== old.slant),
+    rethreaded,
+    slanted,
+    looksFlipped: slanted.length > 0 && rethreaded.length === 0,
     repacked: cardsWhere((card, old) => card.packId !== old.packId),
     turned: cardsWhere(
       (card, old) =>

@@ -38,7 +38,7 @@ export function changePhrase(change: PatternChange): string {
     change.reordered && 'The order of the cards.',
     change.reverseForMe && REVERSE_FOR_ME[change.reverseForMe],
     ofCards('The slant', slanted),
-    slanted.length > 0 && FLIP_HINT,
+    change.looksFlipped && FLIP_HINT,
   ]
     .filter(Boolean)
     .join(' ');

@@ -83,7 +83,7 @@ export function loomForecast(forecast: Forecast, packIndex: number): string {
     case 'peaks':
     case 'motif':
       return planned
-        ? `${reaches} The motif itself is the cause: reversing sooner would break it.`
+        ? `${reaches} The motif itself is the cause: reversing sooner would break it. The twist never builds past that, and a longer warp takes it more easily.`
         : `${reaches} It unwinds only if the cards still turn that far.`;
     default:
       return overAt === null
@@ -102,6 +102,13 @@ export function footerHeading({ packs, passing, planned }: Forecast): { tone: To
   return planned
     ? { tone: 'planned', text: 'Reverse for me is on' }
     : { tone: 'quiet', text: 'Twist after one repeat' };
+}
+
+/** With Reverse for me on, what is left over the limit is the motif's own peak. */
+export function warpingWarning({ passing, planned }: Forecast): string {
+  if (!planned) return `${flagSummary(passing.map(({ pack }) => pack))}. See why before you warp.`;
+  const peak = turnsPhrase(Math.max(...passing.map((pack) => pack.peak)));
+  return `Reverse for me is on. The motif itself peaks at ${peak}, then unwinds.`;
 }
 
 export function flagSummary(flagged: Pack[]): string {

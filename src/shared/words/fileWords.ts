@@ -32,8 +32,8 @@ export function skippedSentence(count: number): string {
 
 export function copiesSentence(names: string[]): string {
   return names.length === 1
-    ? `“${names[0]}” is a copy, since your band of that name differs.`
-    : `${names.length} are copies, since your bands of those names differ.`;
+    ? `“${names[0]}” is a copy, since your band of that name has another design or weave.`
+    : `${names.length} are copies, since your bands of those names have other designs or weaves.`;
 }
 
 export function settingsPhrase({ twistLimit, units, defaultTakeUp }: Settings): string {

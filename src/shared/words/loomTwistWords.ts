@@ -2,7 +2,7 @@ import type { PackState } from '../weaving/loom';
 import type { TwistAlert } from '../weaving/loomTwist';
 import type { MotifEffect } from '../weaving/reversalEffect';
 import type { PackOutlook } from '../weaving/twistAhead';
-import { counted, turnsPhrase } from './counts';
+import { cardsPhrase, counted, turnsPhrase } from './counts';
 
 export function alertCaption(alert: TwistAlert): string {
   switch (alert.kind) {
@@ -32,10 +32,10 @@ export function alertAdvice(alert: TwistAlert | null): string {
 }
 
 /** Who does something, and the verb to go with them: "Border reverses", "3 packs reverse". */
-function doing(packs: PackState[], one: string, many: string): string {
-  if (packs.length === 1) return `${packs[0].pack.name} ${one}`;
+function doing(packs: PackState[], verb: string): string {
+  if (packs.length === 1) return `${packs[0].pack.name} ${verb}s`;
   const pattern = packs.every(({ turnRound }) => turnRound?.by === 'pattern');
-  return pattern && one === 'reverses' ? `The pattern ${one}` : `${packs.length} packs ${many}`;
+  return pattern ? `The pattern ${verb}s` : `${packs.length} packs ${verb}`;
 }
 
 /** The soonest reversal, which may be on this very pick. */
@@ -47,8 +47,7 @@ export function reversalNews(
   if (soonest === Infinity) return null;
   const due = packs.filter(({ turnRound }) => turnRound?.pick === soonest);
   const flipping = due.filter(({ turnRound }) => turnRound!.by === 'flip');
-  const what =
-    flipping.length > 0 ? doing(flipping, 'flips', 'flip') : doing(due, 'reverses', 'reverse');
+  const what = flipping.length > 0 ? doing(flipping, 'flip') : doing(due, 'reverse');
   const now = soonest === pick;
   return {
     now,
@@ -60,12 +59,15 @@ export function standingWord({ reversed, flipped }: PackState): string {
   return [reversed && 'reversed', flipped && 'flipped'].filter(Boolean).join(' and ');
 }
 
-/** "Border is reversed", or null if every pack turns as the chart says. */
-export function standingNews(packs: PackState[]): string | null {
+/** "Now reversed: Border", with its cards and without. Empty if every pack turns as the chart says. */
+export function standingNews(packs: PackState[]): string[] {
   const turned = packs.filter(standingWord);
-  if (turned.length === 0) return null;
+  if (turned.length === 0) return [];
   const words = new Set(turned.map(standingWord));
-  return `${doing(turned, 'is', 'are')} ${words.size > 1 ? 'reversed or flipped' : [...words][0]}`;
+  const now = `Now ${words.size > 1 ? 'reversed or flipped' : [...words][0]}`;
+  const cardNumbers = turned.flatMap((state) => state.cardNumbers).sort((a, b) => a - b);
+  const who = turned.length === 1 ? turned[0].pack.name : counted(turned.length, 'pack');
+  return [`${now}: ${who}, ${cardsPhrase(cardNumbers).toLowerCase()}`, `${now}: ${who}`];
 }
 
 export const EFFECT_WORDS: Record<MotifEffect, string> = {
