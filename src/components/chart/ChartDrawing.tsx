@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { creaseOf } from '@/shared/drawing/shades';
 import { CHART_CELL, chartPaths, type ChartColumn } from '@/shared/drawing/turnChart';
 import { colours, radius } from '@/shared/theme/tokens';
-import type { Block } from '@/shared/weaving/cardTurns';
+import type { Block } from '@/shared/weaving/runs';
 import { picksPerRepeat } from '@/shared/weaving/turns';
 import type { Design } from '@/shared/weaving/types';
 import { layout } from '../ui/layout';

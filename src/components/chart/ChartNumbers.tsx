@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, TARGET } from '@/shared/theme/tokens';
-import { isInRun, type Run } from '@/shared/weaving/cardTurns';
+import { isInRun, type Run } from '@/shared/weaving/runs';
 import { handleName } from '../grid/Handle';
 import { TapCell } from '../ui/Tap';
 import { Text, textStyles } from '../ui/Text';

@@ -25,7 +25,7 @@ interface Tiles {
 }
 
 /** The number of columns that gives the largest tiles in a box. */
-export function tilesIn(count: number, width: number, height: number): Tiles {
+function tilesIn(count: number, width: number, height: number): Tiles {
   const choices = range(1, count).map((columns): Tiles => {
     const rows = Math.ceil(count / columns);
     const wide = Math.floor((width + GAP) / columns - GAP);

@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { inkOn } from '@/shared/drawing/shades';
 import { colours, TARGET } from '@/shared/theme/tokens';
 import { flipSlant, paintHole, paintHoles } from '@/shared/weaving/cardEdits';
-import { runBetween } from '@/shared/weaving/cardTurns';
+import { runBetween } from '@/shared/weaving/runs';
 import { HOLES } from '@/shared/weaving/stitches';
 import type { Design, Slant } from '@/shared/weaving/types';
 import { packLabels } from '@/shared/words/packLabels';

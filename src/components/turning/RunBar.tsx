@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, space } from '@/shared/theme/tokens';
-import type { Run } from '@/shared/weaving/cardTurns';
+import type { Run } from '@/shared/weaving/runs';
 import { picksPhrase } from '@/shared/words/pickWords';
 import { Button, IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
-export const RUN_ACTIONS = ['Repeat', 'Mirror', 'Delete'] as const;
+const RUN_ACTIONS = ['Repeat', 'Mirror', 'Delete'] as const;
 export type RunAction = (typeof RUN_ACTIONS)[number];
 
 interface Props {

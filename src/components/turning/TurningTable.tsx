@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, fonts, TARGET } from '@/shared/theme/tokens';
-import type { Run } from '@/shared/weaving/cardTurns';
 import { isRed, type Forecast } from '@/shared/weaving/forecast';
 import { clamp } from '@/shared/weaving/lists';
+import type { Run } from '@/shared/weaving/runs';
 import { runningTurns } from '@/shared/weaving/turns';
 import { isOverLimit } from '@/shared/weaving/twist';
 import type { Pack, Turn } from '@/shared/weaving/types';

@@ -9,8 +9,8 @@ import type { Focus } from '@/components/ui/useScrollWindow';
 import { readNumber } from '@/shared/input/numbers';
 import { editDesign, removeFromDesign, undo, type Edit } from '@/shared/store/editActions';
 import { offerUndo } from '@/shared/store/noticesSlice';
-import { runBetween, type Run } from '@/shared/weaving/cardTurns';
 import { LIMITS } from '@/shared/weaving/limits';
+import { runBetween, type Run } from '@/shared/weaving/runs';
 import {
   addPick,
   deletePick,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { runBetween, type Run } from '@/shared/weaving/cardTurns';
+import { runBetween, type Run } from '@/shared/weaving/runs';
 
 export interface RunSelection {
   /** Null unless the weaver is selecting a run. */

@@ -1,5 +1,6 @@
-import { isInRun, withRunSet, type Block } from '../weaving/cardTurns';
+import { withRunSet } from '../weaving/cardTurns';
 import type { Forecast } from '../weaving/forecast';
+import { isInRun, type Block } from '../weaving/runs';
 import { stitchAngle, visibleHole } from '../weaving/stitches';
 import { runningTurns, turnAt, type TurnCounter } from '../weaving/turns';
 import { isOverLimit } from '../weaving/twist';

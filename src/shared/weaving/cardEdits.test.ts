@@ -10,9 +10,9 @@ import {
   mirrorCards,
   paintHoles,
 } from './cardEdits';
-import { runBetween } from './cardTurns';
 import { range } from './lists';
 import { assignCard, takeCardOut } from './packEdits';
+import { runBetween } from './runs';
 import { clothOf } from './stitches';
 
 const { design } = bandTurning('FFFF', 'BBFF');

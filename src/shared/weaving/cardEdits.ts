@@ -1,7 +1,7 @@
-import { isInRun, runBetween, type Run } from './cardTurns';
 import { LIMITS, Refusal } from './limits';
 import { inserted, moved, removed } from './lists';
 import { withoutEmptyPacks } from './packEdits';
+import { isInRun, runBetween, type Run } from './runs';
 import { HOLES, otherSlant, rotation } from './stitches';
 import type { Card, Design } from './types';
 

@@ -7,10 +7,11 @@ import { picksShown, reversePack, weaveAt } from '../../../testing/weaves';
 import { validDesign } from '../input/validBand';
 import { editDesign } from '../store/editActions';
 import { newId } from '../store/ids';
-import { packsFor, runBetween, setTurns } from './cardTurns';
+import { packsFor, setTurns } from './cardTurns';
 import { attempt, Refusal } from './limits';
 import { range } from './lists';
 import { renamePack, setOnSwivels } from './packEdits';
+import { runBetween } from './runs';
 import { goToPick, resumeSession } from './session';
 
 const columnsOf = ({ cards, packs }) =>

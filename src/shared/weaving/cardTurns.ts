@@ -1,24 +1,7 @@
 import { LIMITS, Refusal } from './limits';
 import { isNamedByWeaver, newPack, type Turning } from './newPack';
+import { isInRun, type Block, type Run } from './runs';
 import type { Design, Pack, Turn } from './types';
-
-/** Indexes, both included. */
-export interface Run {
-  first: number;
-  last: number;
-}
-
-export interface Block {
-  cards: Run;
-  picks: Run;
-}
-
-export function runBetween(one: number, other: number): Run {
-  return { first: Math.min(one, other), last: Math.max(one, other) };
-}
-
-export const isInRun = (index: number, { first, last }: Run): boolean =>
-  index >= first && index <= last;
 
 export function withRunSet(turns: string, { first, last }: Run, turn: Turn): string {
   return turns.slice(0, first) + turn.repeat(last - first + 1) + turns.slice(last + 1);
@@ -54,7 +37,7 @@ export function packsFor(
  * new one. A pack whose cards all change alike goes with them, name and reversals included; it
  * gives way to one that already turns so, unless the weaver has named it.
  */
-export function turnCards(
+function turnCards(
   design: Design,
   turningAt: (cardIndex: number, own: Pack) => Turning,
   newId: () => string,

@@ -1,6 +1,6 @@
-import type { Run } from './cardTurns';
 import { LIMITS, Refusal } from './limits';
 import { replaced } from './lists';
+import type { Run } from './runs';
 import { opposite, picksPerRepeat } from './turns';
 import type { Design, Pack } from './types';
 

@@ -1,4 +1,4 @@
-import type { Run } from '../weaving/cardTurns';
+import type { Run } from '../weaving/runs';
 import type { Turn } from '../weaving/types';
 import { TURN_WORDS } from './counts';
 
