@@ -5,7 +5,7 @@ import type { BalancePlan } from '@/shared/weaving/balance';
 import type { Project } from '@/shared/weaving/forecast';
 import { borderPackIds } from '@/shared/weaving/plan';
 import { clothOf } from '@/shared/weaving/stitches';
-import { comingReversals } from '@/shared/weaving/twistAhead';
+import { nextTwoReversals } from '@/shared/weaving/twistAhead';
 import type { ReverseForMe } from '@/shared/weaving/types';
 import type { Plan } from '@/shared/weaving/weaveTypes';
 import { balanceChoices } from '@/shared/words/balanceChoices';
@@ -37,7 +37,7 @@ export function BalanceAllSheet({ project, onBalance, onPlan }: Props): ReactEle
 
   function picture(): ReactElement {
     if (!balance) {
-      const reversals = comingReversals(loom, { ...ahead, lastPick: Infinity }, 2);
+      const reversals = nextTwoReversals(loom, ahead);
       const span = pictureSpan(ahead.pick, reversals);
       const caption = pointersCaption(ahead.pick, reversals);
       return (

@@ -3,7 +3,7 @@ import { PlanSheet } from '@/components/loom/PlanSheet';
 import { PackTwistSheet, type PackTwistProps } from '@/components/twist/PackTwistSheet';
 import { weaveAhead } from '@/shared/weaving/forecast';
 import { borderPackIds, setReverseForMe } from '@/shared/weaving/plan';
-import { comingReversals } from '@/shared/weaving/twistAhead';
+import { nextTwoReversals } from '@/shared/weaving/twistAhead';
 import type { ReverseForMe } from '@/shared/weaving/types';
 import { planSummary } from '@/shared/words/balanceWords';
 
@@ -31,7 +31,7 @@ export function PackInEditor({ onPlan, ...sheet }: Props): ReactElement {
       summary={planSummary(weave)}
       cloth={loom.cloth}
       pick={ahead.pick}
-      reversals={comingReversals(loom, { ...ahead, lastPick: Infinity }, 2)}
+      reversals={nextTwoReversals(loom, ahead)}
       onChoose={setTrying}
       onApply={() => onPlan(trying)}
       onCancel={() => setTrying(null)}

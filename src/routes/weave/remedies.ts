@@ -4,7 +4,7 @@ import { reverseCards, untwistCards } from '@/shared/weaving/marks';
 import { setReverseForMe } from '@/shared/weaving/plan';
 import { motifEffect, type MotifEffect } from '@/shared/weaving/reversalEffect';
 import { isPendingReversal } from '@/shared/weaving/stretches';
-import { comingReversals, packOutlook } from '@/shared/weaving/twistAhead';
+import { nextTwoReversals, packOutlook } from '@/shared/weaving/twistAhead';
 import type { ReverseForMe } from '@/shared/weaving/types';
 import type { Reversal } from '@/shared/weaving/weaveTypes';
 import { outlookPhrase } from '@/shared/words/loomTwistWords';
@@ -50,7 +50,7 @@ export function tryPlan(atLoom: AtLoom, state: PackState, chosen: ReverseForMe):
   const pending = session.history.marks.filter((mark) => isPendingReversal(mark, ahead.pick));
   return {
     loom,
-    reversals: plan ? comingReversals(loom, { ...ahead, lastPick: Infinity }, 2) : [],
+    reversals: plan ? nextTwoReversals(loom, ahead) : [],
     effect: planPicturePhrase(plan),
     twist: plan ? planHeightPhrase(loom, ahead) : outlookOn(loom, state, atLoom),
     replaces: plan ? pending.length : 0,

@@ -1,8 +1,9 @@
-import { reversalsOf, type Forecast } from '../weaving/forecast';
+import type { Forecast } from '../weaving/forecast';
 import { range } from '../weaving/lists';
 import { twistOfMost } from '../weaving/loomTwist';
 import { runningTurns } from '../weaving/turns';
 import { QUARTERS_PER_TURN } from '../weaving/twist';
+import { reversalsOf } from '../weaving/twistAhead';
 
 const LEAST_REPEATS = 3;
 const MOST_REPEAT_RULES = 24;

@@ -1,5 +1,5 @@
 import type { Lane } from './lanes';
-import { loomOf, nextTurnRound, type Loom } from './loom';
+import { loomOf, type Loom } from './loom';
 import type { Ahead } from './loomTwist';
 import { makePlan } from './plan';
 import { placeOf, resumeSession, totalPicksOf } from './session';
@@ -102,18 +102,6 @@ export const isRed = ({ state }: PackForecast): boolean => state === 'reverse';
 
 export const laneOfPack = ({ loom }: WeaveAhead, packIndex: number): Lane =>
   loom.packs[packIndex].strands[0].lane;
-
-/** The next picks on which these cards reverse, whether or not the band is that long. */
-export function reversalsOf(lane: Lane, ahead: Ahead, most: number): number[] {
-  const picks: number[] = [];
-  for (let { pick } = ahead; picks.length < most;) {
-    const round = nextTurnRound(lane, { ...ahead, pick, lastPick: Infinity });
-    if (!round) break;
-    picks.push(round.pick);
-    pick = round.pick + 1;
-  }
-  return picks;
-}
 
 /** The picks between reversals from this one on, or null unless that is the same for ever. */
 export function steadyGap(lane: Lane, reversal: number): number | null {

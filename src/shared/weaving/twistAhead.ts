@@ -1,4 +1,4 @@
-import { range } from './lists';
+import type { Lane } from './lanes';
 import { nextTurnRound, type Loom, type LoomPack } from './loom';
 import { firstPickOver, highestTwist, wayBack, type Ahead } from './loomTwist';
 import type { Pack } from './types';
@@ -47,16 +47,28 @@ export function highestOnceSettled(loom: Loom): HighestTwist | null {
   return highestOnLoom(loom, LONG_AFTER, Infinity);
 }
 
-/** The next picks on which the pattern turns round or, if it never does, any border. */
-export function comingReversals(loom: Loom, ahead: Ahead, count: number): number[] {
-  const lanes = [...new Set(loom.lanes)];
+function reversalsAmong(lanes: Lane[], ahead: Ahead, most: number): number[] {
   const picks: number[] = [];
-  for (const index of range(0, count - 1)) {
-    const pick = index === 0 ? ahead.pick : picks[index - 1] + 1;
+  for (let { pick } = ahead; picks.length < most; pick = picks[picks.length - 1] + 1) {
     const rounds = lanes.flatMap((lane) => nextTurnRound(lane, { ...ahead, pick }) ?? []);
     if (rounds.length === 0) break;
     const ofPattern = rounds.find(({ by }) => by === 'pattern');
     picks.push(ofPattern?.pick ?? Math.min(...rounds.map((round) => round.pick)));
   }
   return picks;
+}
+
+/** The next picks on which these cards reverse, whether or not the band is that long. */
+export function reversalsOf(lane: Lane, ahead: Ahead, most: number): number[] {
+  return reversalsAmong([lane], { ...ahead, lastPick: Infinity }, most);
+}
+
+/** The next picks on which the pattern turns round or, if it never does, any border. */
+export function comingReversals(loom: Loom, ahead: Ahead, most: number): number[] {
+  return reversalsAmong([...new Set(loom.lanes)], ahead, most);
+}
+
+/** A trial of a plan is drawn as far as these, whether or not the band is that long. */
+export function nextTwoReversals(loom: Loom, ahead: Ahead): number[] {
+  return comingReversals(loom, { ...ahead, lastPick: Infinity }, 2);
 }

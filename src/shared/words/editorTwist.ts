@@ -1,11 +1,5 @@
-import {
-  isRed,
-  laneOfPack,
-  reversalsOf,
-  steadyGap,
-  type Forecast,
-  type WeaveAhead,
-} from '../weaving/forecast';
+import { isRed, laneOfPack, steadyGap, type Forecast, type WeaveAhead } from '../weaving/forecast';
+import { reversalsOf } from '../weaving/twistAhead';
 import type { Pack } from '../weaving/types';
 import { counted, turnsPhrase } from './counts';
 
