@@ -2,6 +2,7 @@ import type { LoomNote } from '@/components/loom/LoomNotes';
 import {
   changeWeave,
   changeWeaveUndoably,
+  keepChangeSinceWoven,
   undoChangeSinceWoven,
 } from '@/shared/store/weaveActions';
 import { patternChangeOf } from '@/shared/weaving/patternChange';
@@ -28,7 +29,7 @@ export function useLoomNotes(
     };
     const keep = {
       title: 'Keep it',
-      onPress: () => dispatch(changeWeave(band.id, (resumed) => ({ ...resumed }))),
+      onPress: () => dispatch(keepChangeSinceWoven(band.id)),
     };
     notes.push({
       headline: 'Pattern changed since last session',

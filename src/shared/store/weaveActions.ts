@@ -65,11 +65,16 @@ export function showLoom(
     dispatch(putSession({ ...getState().library.sessions[bandId]!, ...change }));
 }
 
+/** Stores the weave as the loom draws it. The copy is what makes it count as a change. */
+export function keepChangeSinceWoven(bandId: string): Thunk {
+  return changeWeave(bandId, (resumed) => ({ ...resumed }));
+}
+
 /** A switch on the band that is set at the loom: no step of the editor's Undo, and no news. */
 export function switchAtLoom(bandId: string, edit: Edit): Thunk {
   return (dispatch) => {
     dispatch(amendDesign(bandId, edit));
-    dispatch(changeWeave(bandId, (resumed) => ({ ...resumed })));
+    dispatch(keepChangeSinceWoven(bandId));
   };
 }
 

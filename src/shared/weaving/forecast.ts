@@ -3,7 +3,7 @@ import { loomOf, type Loom } from './loom';
 import type { Ahead } from './loomTwist';
 import { makePlan } from './plan';
 import { placeOf, resumeSession, totalPicksOf } from './session';
-import { firstStretch, untwisted } from './stretches';
+import { freshHistory, untwisted } from './stretches';
 import { picksPerRepeat } from './turns';
 import { packTwist, type PackTwist } from './twist';
 import type { Band, Design, Pack } from './types';
@@ -28,11 +28,7 @@ export function weaveAhead(project: Project, design = project.band.design): Weav
   const { limitTurns, session } = project;
   const band = { ...project.band, design };
   const resumed = session && resumeSession(session, band, limitTurns);
-  const history = resumed?.history ?? {
-    stretches: [firstStretch(design, limitTurns)],
-    marks: [],
-    extension: null,
-  };
+  const history = resumed?.history ?? freshHistory(design, limitTurns);
   return {
     loom: loomOf(design, history),
     plan: history.stretches[history.stretches.length - 1].plan,

@@ -162,9 +162,3 @@ export function packStatesAt(loom: Loom, ahead: Ahead): PackState[] {
     return { pack, cardIds, cardNumbers, strands, twist, alert, reversed, flipped, turnRound };
   });
 }
-
-export function cardNumbersWhere<T>(byCard: T[], test: (item: T) => boolean): number[] {
-  const numbers: number[] = [];
-  byCard.forEach((item, index) => test(item) && numbers.push(index + 1));
-  return numbers;
-}

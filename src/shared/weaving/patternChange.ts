@@ -1,4 +1,5 @@
 import { totalPicksOf } from './session';
+import { cardNumbersWhere, picksPerRepeat } from './turns';
 import type { Band, Card, Design, ReverseForMe } from './types';
 import type { WeaveSession } from './weaveTypes';
 
@@ -22,16 +23,17 @@ export interface PatternChange {
 const turnsByPack = ({ packs }: Design): Map<string, string> =>
   new Map(packs.map(({ id, turns }) => [id, turns]));
 
-function designChange(was: Design, is: Design): Omit<PatternChange, 'total'> {
+function changeBetween(was: Design, is: Design): Omit<PatternChange, 'total'> {
   const oldCards = new Map(was.cards.map((card) => [card.id, card]));
   const kept = is.cards.filter(({ id }) => oldCards.has(id));
   const keptIds = new Set(kept.map(({ id }) => id));
   const cardsWhere = (differs: (card: Card, old: Card) => boolean): number[] =>
-    is.cards.flatMap((card, index) =>
-      oldCards.has(card.id) && differs(card, oldCards.get(card.id)!) ? [index + 1] : [],
+    cardNumbersWhere(
+      is.cards,
+      (card) => oldCards.has(card.id) && differs(card, oldCards.get(card.id)!),
     );
   const [oldTurns, newTurns] = [turnsByPack(was), turnsByPack(is)];
-  const rows = { was: was.packs[0].turns.length, is: is.packs[0].turns.length };
+  const rows = { was: picksPerRepeat(was), is: picksPerRepeat(is) };
   const shared = Math.min(rows.was, rows.is);
   const rethreaded = cardsWhere((card, old) => card.holes.join() !== old.holes.join());
   const slanted = cardsWhere((card, old) => card.slant !== old.slant);
@@ -63,7 +65,7 @@ export function patternChangeOf(
   const total = { was: stored.totalPicks, is: totalPicksOf(band, stored) };
   if (stored.lastWoven.design === band.design && total.was === total.is) return null;
   const change = {
-    ...designChange(stored.lastWoven.design, band.design),
+    ...changeBetween(stored.lastWoven.design, band.design),
     total: total.was === total.is ? null : total,
   };
   const differs = (part: unknown): boolean =>

@@ -1,5 +1,5 @@
 import { clamp } from './lists';
-import { firstStretch, followDesignFrom, followsDesign } from './stretches';
+import { followDesignFrom, followsDesign, freshHistory } from './stretches';
 import { picksPerRepeat } from './turns';
 import type { Band } from './types';
 import { picksForLength } from './warp';
@@ -54,7 +54,7 @@ export function startSession(band: Band, limitTurns: number, now: string): Weave
     totalPicks: totalPicksOf(band),
     unweaving: false,
     view: null,
-    history: { stretches: [firstStretch(band.design, limitTurns)], marks: [], extension: null },
+    history: freshHistory(band.design, limitTurns),
     lastWoven: lastWovenOf(band),
     updatedAt: now,
   };

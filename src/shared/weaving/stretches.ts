@@ -52,8 +52,9 @@ export function untwisted({ packs }: Design): Standing {
   return { start: 0, direction: 1, packs: standing };
 }
 
-export function firstStretch(design: Design, limitTurns: number): Stretch {
-  return { ...plainStretch(design, 1, 0), plan: makePlan(design, limitTurns, untwisted(design)) };
+export function freshHistory(design: Design, limitTurns: number): WeaveHistory {
+  const plan = makePlan(design, limitTurns, untwisted(design));
+  return { stretches: [{ ...plainStretch(design, 1, 0), plan }], marks: [], extension: null };
 }
 
 /** Whether the weave already goes on with today's packs, turning and plan. */

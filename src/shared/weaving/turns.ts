@@ -71,6 +71,12 @@ export function packById(design: Design, packId: string): Pack {
   return design.packs.find((pack) => pack.id === packId)!;
 }
 
+export function cardNumbersWhere<T>(byCard: T[], test: (item: T) => boolean): number[] {
+  const numbers: number[] = [];
+  byCard.forEach((item, index) => test(item) && numbers.push(index + 1));
+  return numbers;
+}
+
 export function cardNumbersOf(design: Design, packId: string): number[] {
-  return design.cards.flatMap((card, index) => (card.packId === packId ? [index + 1] : []));
+  return cardNumbersWhere(design.cards, (card) => card.packId === packId);
 }

@@ -1,6 +1,7 @@
-import { cardNumbersWhere, type CardStanding, type CardStep } from '../weaving/loom';
+import type { CardStanding, CardStep } from '../weaving/loom';
 import type { ChartPlace } from '../weaving/rows';
 import { HOLES } from '../weaving/stitches';
+import { cardNumbersWhere } from '../weaving/turns';
 import type { Design, Turn } from '../weaving/types';
 import type { Mark } from '../weaving/weaveTypes';
 import { cardsPhrase, runsOf, TURN_WORDS } from './counts';
