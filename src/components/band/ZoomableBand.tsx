@@ -68,9 +68,9 @@ export function ZoomableBand({ caption, zoom, onZoom, children, ...band }: Props
   const scrollsSideways = cards * cell + MARGINS.across > width;
 
   const span = `${firstPick} ${picks}`;
-  const [zoomedOn, setZoomedOn] = useState<{ span: string; row: number; card: number }>();
+  const [zoomedOn, setZoomedOn] = useState<{ span: string; row: number; column: number }>();
   const middle =
-    zoomedOn?.span === span ? zoomedOn : { row: firstPick + picks - ticks[0], card: 0 };
+    zoomedOn?.span === span ? zoomedOn : { row: firstPick + picks - ticks[0], column: 0 };
   const along = useRef<ScrollViewInstance>(null);
   const across = useRef<ScrollViewInstance>(null);
   const rows = useAxis(along, {
@@ -83,13 +83,13 @@ export function ZoomableBand({ caption, zoom, onZoom, children, ...band }: Props
     count: cards + Math.ceil(MARGINS.across / cell),
     size: cell,
     viewport: width,
-    middle: middle.card + TICK_WIDTH / cell,
+    middle: middle.column + TICK_WIDTH / cell,
     horizontal: true,
   });
   const zoomTo = (next?: number): void => {
     if (next === undefined) return;
-    const card = scrollsSideways ? middleOf(columns) - TICK_WIDTH / cell : cards / 2;
-    setZoomedOn({ span, row: middleOf(rows), card });
+    const column = scrollsSideways ? middleOf(columns) - TICK_WIDTH / cell : cards / 2;
+    setZoomedOn({ span, row: middleOf(rows), column });
     onZoom(next);
   };
 

@@ -17,23 +17,23 @@ import { PackTag } from './PackTag';
 const ROW_HEIGHT = 52;
 
 interface CardProps {
-  card: number;
+  cardIndex: number;
   pack: Pack;
   label: string;
   assigned: boolean;
-  onAssign: (card: number) => void;
+  onAssign: (cardIndex: number) => void;
 }
 
-const CardChip = memo(function CardChip({ card, pack, label, assigned, onAssign }: CardProps) {
+const CardChip = memo(function CardChip({ cardIndex, pack, label, assigned, onAssign }: CardProps) {
   const ink = assigned ? colours.white : pack.displayHex;
   return (
     <Tap
-      aria-label={`Assign card ${card + 1}, in ${pack.name}`}
-      onPress={() => onAssign(card)}
+      aria-label={`Assign card ${cardIndex + 1}, in ${pack.name}`}
+      onPress={() => onAssign(cardIndex)}
       style={[styles.card, assigned && { backgroundColor: pack.displayHex }]}
     >
       <Text preset="cell" colour={assigned ? colours.white : colours.ink}>
-        {card + 1}
+        {cardIndex + 1}
       </Text>
       <Text preset="small" colour={ink} numberOfLines={1}>
         {label}
@@ -45,7 +45,7 @@ const CardChip = memo(function CardChip({ card, pack, label, assigned, onAssign 
 interface Props {
   design: Design;
   /** The card whose chip opened the sheet. */
-  card: number;
+  cardIndex: number;
   selected: Pack;
   /** The index of a card that was just tapped, but was in the selected pack before. */
   alreadyIn?: number;
@@ -53,11 +53,11 @@ interface Props {
   onNew: () => void;
   onRename: (pack: Pack) => void;
   onDelete: (pack: Pack) => void;
-  onAssign: (card: number) => void;
+  onAssign: (cardIndex: number) => void;
 }
 
 export function PacksSheet(props: Props): ReactElement {
-  const { design, card, selected, alreadyIn, onSelect, onNew, onRename, onDelete } = props;
+  const { design, cardIndex, selected, alreadyIn, onSelect, onNew, onRename, onDelete } = props;
   const onAssign = useStableCallback(props.onAssign);
   const list = useRef<ScrollViewInstance>(null);
   const labels = packLabels(design.packs);
@@ -102,7 +102,7 @@ export function PacksSheet(props: Props): ReactElement {
       <View style={layout.row}>
         <Button icon="plus" title="New pack" onPress={onNew} />
         <Text preset="caption" colour={colours.quiet} style={layout.fill}>
-          Starts with card {card + 1}.
+          Starts with card {cardIndex + 1}.
         </Text>
       </View>
       <View>
@@ -117,7 +117,7 @@ export function PacksSheet(props: Props): ReactElement {
           return (
             <CardChip
               key={id}
-              card={at}
+              cardIndex={at}
               pack={design.packs[packIndex]}
               label={labels[packIndex]}
               assigned={packId === selected.id}

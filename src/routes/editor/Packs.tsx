@@ -17,9 +17,15 @@ import { packById } from '@/shared/weaving/turns';
 import type { Band, Pack } from '@/shared/weaving/types';
 import { useAppDispatch } from '../storeHooks';
 
-export function Packs({ band: { id, design }, card }: { band: Band; card: number }): ReactElement {
+interface Props {
+  band: Band;
+  /** The card whose chip opened the sheet. */
+  cardIndex: number;
+}
+
+export function Packs({ band: { id, design }, cardIndex: ownIndex }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const ownPackId = design.cards[card].packId;
+  const ownPackId = design.cards[ownIndex].packId;
   const [selectedId, setSelectedId] = useState(ownPackId);
   const [renaming, setRenaming] = useState<Pack | null>(null);
   const selected =
@@ -67,13 +73,13 @@ export function Packs({ band: { id, design }, card }: { band: Band; card: number
   return (
     <PacksSheet
       design={design}
-      card={card}
+      cardIndex={ownIndex}
       selected={selected}
       alreadyIn={alreadyIn}
       onSelect={(pack) => select(pack.id)}
       onNew={() => {
         const packId = newId();
-        if (dispatch(editDesign(id, (old) => addPack(old, card, packId)))) select(packId);
+        if (dispatch(editDesign(id, (old) => addPack(old, ownIndex, packId)))) select(packId);
       }}
       onRename={setRenaming}
       onDelete={(pack) => {

@@ -83,7 +83,7 @@ export function ThreadingView({ band, card, colourId, onCard, onColour }: Props)
       <Palette band={band} selectedId={paintId} onSelect={onColour} />
       {sheet && (
         <Overlay onClose={() => setSheet(null)}>
-          {sheet === 'packs' && <Packs band={band} card={card.index} />}
+          {sheet === 'packs' && <Packs band={band} cardIndex={card.index} />}
           {sheet === 'setUp' && <CardSetUpSheet />}
           {sheet === 'tools' && (
             <ToolsSheet

@@ -17,7 +17,7 @@ export const tidied = (value: number): number => Number(value.toPrecision(14));
 
 function askFor({ min, max, whole, unit, sizes }: NumberRule): string {
   // Rounded inward, so that every number on offer is within the stored limits.
-  const hundredths = (limit: number): number => tidied((limit * 100) / (sizes?.[''] ?? 1));
+  const hundredths = (bound: number): number => tidied((bound * 100) / (sizes?.[''] ?? 1));
   const range = `${Math.ceil(hundredths(min)) / 100} to ${Math.floor(hundredths(max)) / 100}`;
   return `Enter a ${whole ? 'whole ' : ''}number from ${range}${unit ? ` ${unit}` : ''}.`;
 }
