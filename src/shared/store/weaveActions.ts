@@ -1,5 +1,6 @@
 import { removeMark } from '../weaving/marks';
 import { afterMove } from '../weaving/moves';
+import { patternChangeOf } from '../weaving/patternChange';
 import { resumeSession, startSession } from '../weaving/session';
 import type { Band } from '../weaving/types';
 import type { WeaveSession } from '../weaving/weaveTypes';
@@ -95,13 +96,16 @@ export function removeFromWeave(bandId: string, markIndex: number, text: string)
   );
 }
 
-/** Puts the band back as it was last woven. The editor's Undo brings the edit back. */
+/** Puts the band back as it was last woven. The editor's Undo brings back an edit, not a length. */
 export function undoChangeSinceWoven(bandId: string): Thunk {
   return (dispatch, getState) => {
     const { bands, sessions } = getState().library;
-    const { design, ...size } = sessions[bandId]!.lastWoven!;
-    dispatch(editDesign(bandId, () => design));
-    dispatch(changeBand(bandId, { warp: { ...bands[bandId]!.warp, ...size } }));
+    const [band, stored] = [bands[bandId]!, sessions[bandId]!];
+    const { design, ...size } = stored.lastWoven!;
+    const warp = { ...band.warp, ...size };
+    // If the length was all that the note spoke of, new shades and names stay.
+    if (patternChangeOf(stored, { ...band, warp })) dispatch(editDesign(bandId, () => design));
+    dispatch(changeBand(bandId, { warp }));
   };
 }
 

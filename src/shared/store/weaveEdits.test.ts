@@ -6,7 +6,8 @@ import { randomWeave, seeds, withPlan } from '../../../testing/randomWeaves';
 import { packsShown, picksShown, reversePack, untwistPack, weaveAt } from '../../../testing/weaves';
 import { balanceKeepingPattern, balancePack } from '../weaving/balance';
 import { removeCard } from '../weaving/cardEdits';
-import { addPack, assignCard, setOnSwivels } from '../weaving/packEdits';
+import { addPack, assignCard, renamePack, setOnSwivels } from '../weaving/packEdits';
+import { putColour } from '../weaving/paletteEdits';
 import { patternChangeOf } from '../weaving/patternChange';
 import { deletePick, flipTurn } from '../weaving/pickEdits';
 import { setReverseForMe } from '../weaving/plan';
@@ -174,6 +175,19 @@ it('can take an edit back after Back or Unweave, until a pick is woven to it', a
   app.move(1);
   expect(patternChangeOf(...app.now())).toBeNull();
   expect(chartPlaceAt(app.now()[0].history, 23)).toMatchObject({ row: 1, rows: 6 });
+});
+
+it('takes back a new length alone, and keeps a shade and a name that the note is silent on', async () => {
+  const loom = await atLoom(bandTurning('FFFF'));
+  loom.setLength(100);
+  loom.goTo(5);
+  loom.edit((design) => putColour(design, { ...design.palette[0], hex: '#123456' }));
+  loom.edit((design) => renamePack(design, 'pack0', 'Edge'));
+  const { design } = loom.band();
+  loom.setLength(200);
+  loom.dispatch(undoChangeSinceWoven('band'));
+  expect(loom.band()).toMatchObject({ design, warp: { lengthCm: 100 } });
+  expect(patternChangeOf(loom.shown().sessions.band, loom.band())).toBeNull();
 });
 
 it('warns of a plan that lies ahead, though it has since been switched off', () => {
