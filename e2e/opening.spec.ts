@@ -58,6 +58,19 @@ test('one unreadable band leaves the others working, and can be deleted', async 
   await expect.poll(async () => (await app.stored()).bands).toEqual([band]);
 });
 
+test('deleting a band says that its unreadable weave goes for good', async ({ app }) => {
+  await app.openWith({ bands: [band], sessions, sql: "UPDATE sessions SET history = '{}'" });
+  await app.tap('Options for Test', 'Delete');
+  await expect(app.text('its unreadable weave, which Undo cannot bring back')).toBeVisible();
+});
+
+test('deleting a shortened band names the pick that the loom opens on', async ({ app }) => {
+  const warp = { ...band.warp, lengthCm: 4, picksPerCm: 5 };
+  await app.openWith({ bands: [{ ...band, warp }], sessions: [weaveAt(band, 90)] });
+  await app.tap('Options for Test', 'Delete');
+  await expect(app.text('with your place at pick 20.')).toBeVisible();
+});
+
 test('an unreadable weave is replaced only after a question', async ({ app, page }) => {
   await app.openWith({ bands: [band], sessions, sql: "UPDATE sessions SET history = '{}'" });
   const before = await readDatabase(page);

@@ -9,7 +9,13 @@ import { readName } from '@/shared/input/names';
 import { changeBand, deleteBand, duplicateBand } from '@/shared/store/bandActions';
 import type { Thunk } from '@/shared/store/store';
 import { LIMITS } from '@/shared/weaving/limits';
+import { placeOnBand } from '@/shared/weaving/session';
 import { useAppDispatch, useListedBand } from '../storeHooks';
+
+const LOST_FOR_GOOD = {
+  band: 'It cannot be brought back.',
+  weave: 'So will its unreadable weave, which Undo cannot bring back.',
+};
 
 export function BandMenu({
   bandId,
@@ -25,7 +31,8 @@ export function BandMenu({
     onClose();
     dispatch(action);
   };
-  const weave = session ? `, with your place at pick ${session.currentPick}` : '';
+  const place = band && session ? `, with your place at pick ${placeOnBand(session, band)}` : '';
+  const lost = unreadable ? ` ${LOST_FOR_GOOD[unreadable]}` : '';
 
   return (
     <Overlay onClose={onClose}>
@@ -55,7 +62,7 @@ export function BandMenu({
       {step === 'delete' && (
         <ConfirmSheet
           question="Delete this band?"
-          consequence={`“${name}” will be deleted${weave}.`}
+          consequence={`“${name}” will be deleted${place}.${lost}`}
           confirm="Delete"
           onConfirm={() => finishWith(deleteBand(bandId))}
         />
