@@ -100,7 +100,15 @@ export function PickTools(props: Props): ReactElement {
         upward={upward}
         onCount={() => setAsking(true)}
         onInsert={() => edit((old) => insertPick(old, pickIndex), pickIndex + 1)}
-        onDelete={() => dispatch(editDesign(band.id, (old) => deletePick(old, pickIndex)))}
+        onDelete={() =>
+          dispatch(
+            removeFromDesign(
+              band.id,
+              (old) => deletePick(old, pickIndex),
+              `Deleted pick ${pickIndex + 1}.`,
+            ),
+          )
+        }
         onMove={onMove}
       >
         <Button icon={addIcon} title="Add pick" onPress={add} />
