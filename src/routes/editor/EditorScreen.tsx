@@ -54,7 +54,7 @@ export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): Reac
     const inThreading = cardIndex !== undefined || colourId !== undefined;
     // A card that changed pack may show in both, and then the weaver stays where they are.
     const staysInTurning = segment === 'Turning' && pickIndex !== undefined;
-    const inChart = segment !== 'Threading' && turning.byCard && turnedCardIndex !== undefined;
+    const inChart = turning.byCard && turnedCardIndex !== undefined;
     setSegment(inThreading && !staysInTurning && !inChart ? 'Threading' : 'Turning');
     if (colourId !== undefined) setColourId(colourId);
     if (cardIndex !== undefined) setCard({ index: cardIndex });

@@ -8,7 +8,7 @@ import { Overlay } from '@/components/ui/Overlay';
 import type { Focus } from '@/components/ui/useScrollWindow';
 import { readNumber } from '@/shared/input/numbers';
 import { editDesign, removeFromDesign, undo, type Edit } from '@/shared/store/editActions';
-import { offerUndo } from '@/shared/store/noticesSlice';
+import { offerUndo, toastShown } from '@/shared/store/noticesSlice';
 import { LIMITS } from '@/shared/weaving/limits';
 import { runBetween, type Run } from '@/shared/weaving/runs';
 import {
@@ -53,6 +53,11 @@ export function PickTools(props: Props): ReactElement {
 
   const edit = (change: Edit, thenSelect: number): void => {
     if (dispatch(editDesign(band.id, change))) onPick({ index: thenSelect });
+  };
+  // With no Undo of its own, since that would keep a second tap from deleting the next pick.
+  const remove = (): void => {
+    if (!dispatch(editDesign(band.id, (old) => deletePick(old, pickIndex)))) return;
+    dispatch(toastShown({ text: `Deleted pick ${pickIndex + 1}.` }));
   };
   const add = (): void => {
     const longer = dispatch(editDesign(band.id, addPick));
@@ -100,15 +105,7 @@ export function PickTools(props: Props): ReactElement {
         upward={upward}
         onCount={() => setAsking(true)}
         onInsert={() => edit((old) => insertPick(old, pickIndex), pickIndex + 1)}
-        onDelete={() =>
-          dispatch(
-            removeFromDesign(
-              band.id,
-              (old) => deletePick(old, pickIndex),
-              `Deleted pick ${pickIndex + 1}.`,
-            ),
-          )
-        }
+        onDelete={remove}
         onMove={onMove}
       >
         <Button icon={addIcon} title="Add pick" onPress={add} />
