@@ -66,6 +66,8 @@ for (const draft of knownDrafts().filter(({ picks, packs }) => picks.length * pa
     await app.tap('Preview', 'Show 3 repeats');
     const yarns = (await app.stored()).bands[0].design.palette;
     const rows = draft.expected.threeRepeats;
+    // A long band opens scrolled, with only a part of it drawn.
+    if (rows.length > 40) await app.tap('Zoom out');
     const preview = app.find(`Band, ${cards.length} cards, ${rows.length} picks`);
     expect(await stitchesIn(preview, cards.length, rows.length, yarns)).toEqual(rows);
 

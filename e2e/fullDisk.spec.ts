@@ -20,17 +20,21 @@ function leaveRoomFor(writes) {
 const SAVES = {
   Next: {
     reach: ['Weave', /^Continue/],
-    taps: ['Next'],
+    taps: () => ['Next'],
     count: ({ sessions }) => sessions[0].currentPick,
   },
   'an edit': {
     reach: ['Test', 'Turning'],
-    taps: ['Insert pick'],
+    taps: () => ['Insert pick'],
     count: ({ bands }) => bands[0].design.packs[0].turns.length,
   },
   'a duplicate': {
     reach: [],
-    taps: ['Options for Test', 'Duplicate'],
+    // Of the newest copy, since the older rows leave the screen.
+    taps: (done) => [
+      `Options for ${['Test', 'Test copy'][done] ?? `Test copy ${done}`}`,
+      'Duplicate',
+    ],
     count: ({ bands }) => bands.length,
   },
 };
@@ -46,7 +50,7 @@ for (const [kind, { reach, taps, count }] of Object.entries(SAVES)) {
     let room = 0;
     for (; ; room++) {
       await page.workers()[0].evaluate(leaveRoomFor, room);
-      await app.tap(...taps);
+      await app.tap(...taps(room));
       await storage.settled();
       if (!(await app.text('Could not save').count())) break;
       await page.workers()[0].evaluate(leaveRoomFor, Infinity);
