@@ -11,6 +11,8 @@ import { Deck } from './Deck';
 // The instruction leaves the rest to the band, unless it would then be under a middling size.
 const INSTRUCTION_SHARE = 0.6;
 const MIDDLING = 3;
+// A few rows and the edge cards' numbers, unless that leaves the instruction at its very smallest.
+const LEAST_BAND = 46;
 
 interface Props extends Omit<Arrows, 'cards'> {
   view: LoomView;
@@ -37,7 +39,12 @@ export function LoomStage(props: Props): ReactElement {
     height * INSTRUCTION_SHARE,
     view === 'card' ? decks[MIDDLING].height : least,
   );
-  const room = Math.min(wanted, height - lineHeight - (notesFit ? notesHeight : 0));
+  const small = view === 'card' ? decks.at(-2)!.height : least;
+  const forBand = height - lineHeight - LEAST_BAND >= small ? LEAST_BAND : 0;
+  const room = Math.min(
+    wanted,
+    height - lineHeight - Math.max(forBand, notesFit ? notesHeight : 0),
+  );
   const deck = decks.find((each) => each.height <= room) ?? decks.at(-1)!;
 
   return (
