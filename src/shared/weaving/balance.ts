@@ -1,7 +1,7 @@
 import { LIMITS } from './limits';
 import { rewriteTurns } from './pickEdits';
 import { isOneColour } from './stitches';
-import { opposite, packById, picksPerRepeat, runningTurns } from './turns';
+import { mirrorImage, opposite, packById, picksPerRepeat, runningTurns } from './turns';
 import { QUARTERS_PER_TURN } from './twist';
 import type { Design, Pack, Turn } from './types';
 
@@ -61,13 +61,12 @@ export function onlyBordersNeedBalance(design: Design): boolean {
 }
 
 export function balanceKeepingPattern(design: Design): BalancePlan {
-  const opposites = (pack: Pack): Turn[] => pack.turns.split('').map(opposite);
   if (onlyBordersNeedBalance(design)) {
     return appending(design, (pack) =>
-      needsBalance(pack) ? opposites(pack).join('') : pack.turns,
+      needsBalance(pack) ? [...pack.turns].map(opposite).join('') : pack.turns,
     );
   }
-  return appending(design, (pack) => opposites(pack).reverse().join(''));
+  return appending(design, (pack) => mirrorImage(pack.turns));
 }
 
 /** Fills an even number of picks without gaining twist or straying more than one turn. */

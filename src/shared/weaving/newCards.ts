@@ -1,5 +1,5 @@
 import type { Card } from './types';
-import type { Mark, Stretch } from './weaveTypes';
+import type { WeaveHistory } from './weaveTypes';
 
 /** The nearest card with a known past, from the same pack if there is one. */
 function twinOf(cards: Card[], cardIndex: number, known: Record<string, string>): string {
@@ -26,10 +26,7 @@ export function twinsOfNewCards(cards: Card[], known: Record<string, string>): T
   );
 }
 
-export function withPastForNewCards<Past extends { stretches: Stretch[]; marks: Mark[] }>(
-  past: Past,
-  cards: Card[],
-): Past {
+export function withPastForNewCards(past: WeaveHistory, cards: Card[]): WeaveHistory {
   // The first stretch knows every card that the weave has had, so one put back keeps its own past.
   const twins = twinsOfNewCards(cards, past.stretches[0].packIdByCard);
   if (twins.length === 0) return past;

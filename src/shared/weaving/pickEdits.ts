@@ -1,7 +1,7 @@
 import { LIMITS, Refusal } from './limits';
 import { replaced } from './lists';
 import type { Run } from './runs';
-import { opposite, picksPerRepeat } from './turns';
+import { mirrorImage, opposite, picksPerRepeat } from './turns';
 import type { Design, Pack } from './types';
 
 function spliced(turns: string, index: number, drop: number, add = ''): string {
@@ -63,9 +63,8 @@ export function repeatRun(design: Design, run: Run): Design {
   return addAfterRun(design, run, (turns) => turns);
 }
 
-/** Follows a run with its mirror image: the same picks backwards, each turn opposite. */
 export function mirrorRun(design: Design, run: Run): Design {
-  return addAfterRun(design, run, (turns) => [...turns].reverse().map(opposite).join(''));
+  return addAfterRun(design, run, mirrorImage);
 }
 
 export function deleteRun(design: Design, { first, last }: Run): Design {

@@ -27,13 +27,18 @@ function patternBefore(stretch: Stretch, pick: number, asOn = pick) {
   return { position: position + direction * (pick - from), direction };
 }
 
+/** The row that is woven next from a position, going up the chart or down it. */
+export function rowAhead(position: number, direction: Sign, rows: number): number {
+  return rowOfPick(direction > 0 ? position + 1 : position, rows);
+}
+
 export function chartPlaceAt(history: WeaveHistory, pick: number): ChartPlace {
   const stretch = stretchAt(history, pick);
   const rows = rowsOf(stretch);
   const { position, direction } = patternBefore(stretch, pick);
   return {
     repeat: Math.floor((stretch.position + pick - stretch.from) / rows) + 1,
-    row: rowOfPick(direction > 0 ? position + 1 : position, rows),
+    row: rowAhead(position, direction, rows),
     rows,
     backwards: direction < 0,
   };
@@ -58,7 +63,7 @@ export function setOffFrom(
   const onNewChart = (rowsBehind: number, fits: boolean): number =>
     Math.floor(woven / rows) * newRows + (fits ? rowsBehind : newRows);
   const { position, direction } = patternBefore(stretch, pick, pick - 1);
-  const row = rowOfPick(direction > 0 ? position + 1 : position, rows);
+  const row = rowAhead(position, direction, rows);
   const fits = row <= newRows;
   return {
     border: onNewChart(modulo(woven, rows), modulo(woven, rows) < newRows),

@@ -58,6 +58,11 @@ export function opposite(turn: string): Turn {
   return TURNS[turn as Turn].opposite;
 }
 
+/** The same picks backwards, each turn opposite. */
+export function mirrorImage(turns: string): string {
+  return [...turns].reverse().map(opposite).join('');
+}
+
 export function picksPerRepeat(design: Design): number {
   return design.packs[0].turns.length;
 }

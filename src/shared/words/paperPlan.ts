@@ -1,8 +1,9 @@
 import type { WeaveAhead } from '../weaving/forecast';
 import type { Course } from '../weaving/legs';
 import { courseOf } from '../weaving/plan';
+import { rowAhead } from '../weaving/rows';
 import { passAt } from '../weaving/swingCourse';
-import { picksPerRepeat, rowOfPick } from '../weaving/turns';
+import { picksPerRepeat } from '../weaving/turns';
 import type { Design } from '../weaving/types';
 import type { Plan, Swing } from '../weaving/weaveTypes';
 import { planSummary } from './balanceWords';
@@ -17,7 +18,7 @@ function swingSteps(swing: Swing, rows: number): string[] {
   const steps = [1, 2, 3].map((step) => {
     const { from, until, direction, position } = passAt(swing, 1, pick);
     pick = until + 1;
-    const row = rowOfPick(direction > 0 ? position + 1 : position, rows);
+    const row = rowAhead(position, direction, rows);
     const way = direction > 0 ? 'counting up, as written' : 'counting down, each turn opposite';
     return `Step ${step}, from pick ${from}: ${counted(until - from + 1, 'pick')} from row ${row}, ${way}.`;
   });
