@@ -9,21 +9,22 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { keepFailure } from '@/shared/failures/failureLog';
+import { bytesToBase64 } from '@/shared/files/base64';
 import { databaseFiles } from '@/shared/platform/databaseFiles';
 import { files } from '@/shared/platform/files';
 import { rescueNote } from '@/shared/platform/openRepository';
 import { readLastKept, type DamagedFile } from '@/shared/storage/rescue';
 import { colours, space } from '@/shared/theme/tokens';
+import { FILE_NOT_MADE } from '@/shared/words/fileWords';
 import { readableWords } from '@/shared/words/rescueWords';
 
 const COPY = { name: 'Damaged bands.db', type: 'application/octet-stream' };
 
 function ShareFailed(): ReactElement {
-  const words = 'Could not create file, try again';
-  useAnnouncement(words);
+  useAnnouncement(FILE_NOT_MADE);
   return (
     <Text role="alert" preset="note" colour={colours.danger}>
-      {words}
+      {FILE_NOT_MADE}
     </Text>
   );
 }
@@ -32,10 +33,8 @@ function ShareCopy({ read }: { read: () => Promise<Uint8Array> }): ReactElement 
   const [step, setStep] = useState<'ready' | 'sharing' | 'failed'>('ready');
   const share = (): void => {
     setStep('sharing');
-    Promise.all([read(), import('fflate')])
-      .then(([bytes, { strFromU8 }]) =>
-        files.share({ ...COPY, base64: btoa(strFromU8(bytes, true)) }, () => false),
-      )
+    read()
+      .then((bytes) => files.share({ ...COPY, base64: bytesToBase64(bytes) }, () => false))
       .then(
         () => setStep('ready'),
         (error: unknown) => {

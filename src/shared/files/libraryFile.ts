@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { parseBand } from '../input/parseBand';
 import { readSettings } from '../storage/settings';
@@ -6,6 +6,7 @@ import { storedSession } from '../storage/storedSession';
 import { attempt, Refusal } from '../weaving/limits';
 import type { Band, Settings } from '../weaving/types';
 import { gapSentence } from '../words/fileWords';
+import { bytesToBase64 } from './base64';
 import type { Contents, Entry, Gap } from './contents';
 import { MOST_BYTES, refuseFile } from './refusals';
 import { weaveOfBand } from './weaveOfBand';
@@ -35,7 +36,7 @@ export function backupText(entries: Entry[], settings: Settings, unreadable: Gap
 export function inBase64(text: string): string {
   const bytes = strToU8(text);
   if (bytes.length > MOST_BYTES) refuseFile('backupTooLarge');
-  return btoa(strFromU8(bytes, true));
+  return bytesToBase64(bytes);
 }
 
 const fileShape = v.object({

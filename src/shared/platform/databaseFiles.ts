@@ -9,6 +9,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 import { keptAs } from '../failures/failureLog';
+import { base64ToBytes } from '../files/base64';
 import { DATABASE_NAME, type DatabaseFiles } from '../storage/database';
 
 const SCRATCH = 'scratch.db';
@@ -22,8 +23,7 @@ async function hasLog(name: string): Promise<boolean> {
 }
 
 async function bytesOf(name: string): Promise<Uint8Array> {
-  const { strToU8 } = await import('fflate');
-  return strToU8(atob(await readFile(pathOf(name), 'base64')), true);
+  return base64ToBytes(await readFile(pathOf(name), 'base64'));
 }
 
 async function removeScratch(): Promise<void> {

@@ -3,6 +3,7 @@ import { keepFailure } from '../failures/failureLog';
 import { fileNameOf } from '../input/fileName';
 import { files } from '../platform/files';
 import { Refusal } from '../weaving/limits';
+import { FILE_NOT_MADE } from '../words/fileWords';
 import { toastShown } from './noticesSlice';
 import type { Thunk } from './store';
 
@@ -42,7 +43,7 @@ export function shareFile(
       failed = true;
       if (cancelled()) return false;
       keepFailure(`Sharing “${bandName}”`, error);
-      const text = error instanceof Refusal ? error.message : 'Could not create file, try again';
+      const text = error instanceof Refusal ? error.message : FILE_NOT_MADE;
       dispatch(toastShown({ text }));
       return false;
     }

@@ -4,6 +4,8 @@ import { counted } from './counts';
 
 const MOST_CAUTIONS = 10;
 
+export const FILE_NOT_MADE = 'Could not create file, try again';
+
 export function gapSentence({ name, part }: Gap): string {
   const what = part === 'band' ? `“${name}”` : `The weave of “${name}”`;
   return `${what} could not be read, so it is not in the backup.`;
