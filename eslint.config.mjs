@@ -16,6 +16,10 @@ export default typescript.config(
   { ignores: ['android', 'ios', 'dist', '.expo', 'test-results'] },
   js.configs.recommended,
   typescript.configs.recommended,
+  // That preset leaves these to tsc, which does not read tests or benchmarks.
+  {
+    rules: { 'no-dupe-keys': 'error', 'no-dupe-class-members': 'error', 'no-unreachable': 'error' },
+  },
   { ignores: ['src/**'], languageOptions: { globals: globals.node } },
   { files: ['integration/**'], languageOptions: { globals: globals.jest } },
   // The integration tests load the app afresh at each launch, which an import cannot do.
